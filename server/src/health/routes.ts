@@ -1,0 +1,28 @@
+import { Router } from "express";
+import { z } from "zod";
+import type { ZodOpenApiPathsObject } from "zod-openapi";
+import type { Queryable } from "../database/pool.ts";
+import { describeProblemResponse } from "../http/problem.ts";
+
+export const healthPaths: ZodOpenApiPathsObject = {
+  "/health": {
+    get: {
+      operationId: "getHealth",
+      summary: "Whether the server can reach its database",
+      responses: {
+        200: {
+          description: "Ready",
+          content: { "application/json": { schema: z.object({ status: z.literal("ok") }) } },
+        },
+        503: describeProblemResponse("The database is unavailable"),
+      },
+    },
+  },
+};
+
+export function createHealthRouter(database: Queryable): Router {
+  return Router().get("/health", async (_request, response) => {
+    await database.query("SELECT 1");
+    response.set("Cache-Control", "no-store").json({ status: "ok" });
+  });
+}
