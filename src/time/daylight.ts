@@ -1,0 +1,44 @@
+import { getTimes } from "suncalc";
+import { LAKE } from "@/lake";
+import { getLakeDayIndex } from "@/time/lakeTime";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/time/units";
+
+const LOCAL_NOON_UTC_MS = 18 * HOUR_MS;
+const TWILIGHT_MS = 75 * MINUTE_MS;
+
+type SunTimes = { sunriseMs: number; sunsetMs: number };
+export type SunEvent = { name: "sunrise" | "sunset"; timeMs: number };
+
+const sunTimesByDayIndex = new Map<number, SunTimes>();
+
+function roundToMinute(date: Date | null): number {
+  return Math.round(Number(date) / MINUTE_MS) * MINUTE_MS;
+}
+
+/** Times are whole minutes, so that a score changes at the minute that the app displays. */
+export function getSunTimes(dayIndex: number): SunTimes {
+  let sunTimes = sunTimesByDayIndex.get(dayIndex);
+  if (!sunTimes) {
+    const noon = new Date(dayIndex * DAY_MS + LOCAL_NOON_UTC_MS);
+    const { sunrise, sunset } = getTimes(noon, LAKE.dam.latitude, LAKE.dam.longitude);
+    sunTimes = { sunriseMs: roundToMinute(sunrise), sunsetMs: roundToMinute(sunset) };
+    sunTimesByDayIndex.set(dayIndex, sunTimes);
+  }
+  return sunTimes;
+}
+
+export function getNextSunEvent(timeMs: number): SunEvent {
+  const dayIndex = getLakeDayIndex(timeMs);
+  const { sunriseMs, sunsetMs } = getSunTimes(dayIndex);
+  if (timeMs < sunriseMs) return { name: "sunrise", timeMs: sunriseMs };
+  if (timeMs < sunsetMs) return { name: "sunset", timeMs: sunsetMs };
+  return { name: "sunrise", timeMs: getSunTimes(dayIndex + 1).sunriseMs };
+}
+
+export function isNightAt(timeMs: number): boolean {
+  return getNextSunEvent(timeMs).name === "sunrise";
+}
+
+export function isTwilightAt(timeMs: number): boolean {
+  return isNightAt(timeMs) && !(isNightAt(timeMs - TWILIGHT_MS) && isNightAt(timeMs + TWILIGHT_MS));
+}
