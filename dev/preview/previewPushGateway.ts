@@ -1,0 +1,3 @@
+import { FakePushGateway } from "../FakePushGateway";
+
+export const createPreviewPushGateway = () => new FakePushGateway();

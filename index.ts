@@ -1,0 +1,5 @@
+import "@expo/metro-runtime";
+import { registerApp } from "@/registerApp";
+import { nativeServices } from "@/services/nativeServices";
+
+registerApp(nativeServices);

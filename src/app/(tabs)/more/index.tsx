@@ -1,0 +1,5 @@
+import { Screen } from "@/ui/Screen";
+
+export default function MoreRoute() {
+  return <Screen title="More">{null}</Screen>;
+}

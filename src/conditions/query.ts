@@ -1,0 +1,12 @@
+import { queryOptions } from "@tanstack/react-query";
+import { getConditions } from "@/api/generated";
+import { zConditions } from "@/api/generated/zod.gen";
+import { createQueryPersister } from "@/api/queryPersister";
+
+export const conditionsPersister = createQueryPersister(zConditions);
+
+export const conditionsQueryOptions = queryOptions({
+  queryKey: ["conditions"],
+  queryFn: async () => (await getConditions()).data,
+  persister: conditionsPersister.persisterFn,
+});
