@@ -15,6 +15,8 @@ export type Assessment = {
   weather: Weather;
   poolDifferenceFt: number | null;
   isNight: boolean;
+  /** True when the wind, on which every score depends, is forecast rather than observed. */
+  isForecast: boolean;
   hazards: Hazard[];
   /** Null without a wind value, because missing wind is not calm. */
   scores: Scores | null;
@@ -28,13 +30,14 @@ type AssessmentOptions = {
   /** An NWS alert applies when it covers any part of this span from `timeMs`. */
   durationMs: number;
   isNight: boolean;
+  isForecast?: boolean;
   isThunderObserved?: boolean;
   staleReadingTimeMs?: number | null;
 };
 
 /** Assesses observed or forecast weather, with the level and the NWS alerts of `conditions`. */
 export function assessWeather(conditions: Conditions, options: AssessmentOptions): Assessment {
-  const { weather, timeMs, durationMs, isNight } = options;
+  const { weather, timeMs, durationMs, isNight, isForecast = false } = options;
   const { isThunderObserved = false, staleReadingTimeMs = null } = options;
   const { levelFt, poolFt, levelStatus, weatherAlerts } = conditions;
   const { windMph, gustMph, waveFt, tempF, precipPct, thunderPct } = weather;
@@ -65,7 +68,16 @@ export function assessWeather(conditions: Conditions, options: AssessmentOptions
         });
 
   const poolDifferenceFt = levelFt === null ? null : subtractFeet(levelFt, poolFt);
-  return { timeMs, weather, poolDifferenceFt, isNight, hazards, scores, staleReadingTimeMs };
+  return {
+    timeMs,
+    weather,
+    poolDifferenceFt,
+    isNight,
+    isForecast,
+    hazards,
+    scores,
+    staleReadingTimeMs,
+  };
 }
 
 /** The chances of rain and thunder are hourly, so cached conditions take them from the forecast. */
@@ -94,7 +106,23 @@ export function assessPresent(conditions: Conditions, nowMs: number): Assessment
     timeMs: nowMs,
     durationMs: MINUTE_MS,
     isNight: isNightAt(nowMs),
+    isForecast: conditions.isWindForecast,
     isThunderObserved: conditions.isThunderObserved && !isStale(conditions.observedAt.sky, nowMs),
     staleReadingTimeMs: getStaleReadingTimeMs(conditions, nowMs),
+  });
+}
+
+/** Assesses a forecast hour from `timeMs`, which defaults to its start, until its end. */
+export function assessForecastHour(
+  conditions: Conditions,
+  hour: ForecastHour,
+  timeMs = Date.parse(hour.startsAt),
+): Assessment {
+  return assessWeather(conditions, {
+    weather: hour,
+    timeMs,
+    durationMs: HOUR_MS - (timeMs % HOUR_MS),
+    isNight: isNightAt(timeMs),
+    isForecast: true,
   });
 }

@@ -1,3 +1,4 @@
+import type { Conditions } from "@/api/generated";
 import type { Assessment } from "@/scoring/assessment";
 import { getBand, type Band } from "@/scoring/rating";
 import { describeHazard, describeWeatherReason } from "@/scoring/reasons";
@@ -18,7 +19,7 @@ const BAND_RECOMMENDATIONS: Record<Band, Omit<Recommendation, "reason">> = {
 };
 
 /** The one source of advice for Today, the widgets and the voice reply. The first match wins. */
-export function getRecommendation(assessment: Assessment): Recommendation {
+export function getRecommendation(assessment: Assessment, _conditions: Conditions): Recommendation {
   const { timeMs, hazards, staleReadingTimeMs, isNight, scores, weather } = assessment;
   const [hazard] = hazards;
 

@@ -12,7 +12,8 @@ const FLOOD = { levelFt: 617, levelStatus: "flood" };
 const STALE = { observedAt: { windMph: buildLakeTime("04:35") } };
 
 function getRecommendationFor(values, time = NOW) {
-  return getRecommendation(assessPresent(buildConditions(values), Date.parse(time)));
+  const conditions = buildConditions(values);
+  return getRecommendation(assessPresent(conditions, Date.parse(time)), conditions);
 }
 
 test.each([

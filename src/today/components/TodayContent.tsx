@@ -38,7 +38,10 @@ export function TodayContent({ conditions, nowMs }: { conditions: Conditions; no
           <TodayHeader conditions={conditions} nowMs={nowMs} />
           <HazardBanners alerts={conditions.weatherAlerts} assessment={assessment} />
           <FreshnessNotices conditions={conditions} nowMs={nowMs} />
-          <Verdict assessment={assessment} recommendation={getRecommendation(assessment)} />
+          <Verdict
+            assessment={assessment}
+            recommendation={getRecommendation(assessment, conditions)}
+          />
         </>
       }
     >
