@@ -13,6 +13,8 @@ export const configSchema = databaseConfigSchema.extend({
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
+  // Many phones share one carrier address, so the limit has a floor.
+  WRITES_PER_MINUTE: z.coerce.number().int().min(120).default(300),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   UPSTREAM_TIMEOUT_MS: z.coerce.number().int().positive().default(15_000),
   USGS_BASE_URL: httpUrlSchema.default("https://api.waterdata.usgs.gov/ogcapi/v1"),

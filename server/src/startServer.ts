@@ -38,8 +38,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   ];
   await Promise.all(resources.map((resource) => resource.refresh()));
 
-  const trustProxyHops = config.TRUST_PROXY_HOPS;
-  const app = createApp({ pool, logger, resources, trustProxyHops, middleware });
+  const app = createApp({ config, pool, logger, resources, middleware });
   const listener = await startListening(app, config.HOST, config.PORT);
   logger.info({ url: listener.url }, "Listening");
 

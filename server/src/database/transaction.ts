@@ -1,4 +1,15 @@
 import type pg from "pg";
+import { isDatabaseUnavailable } from "./errors.ts";
+
+/** Returns whether the connection can be reused. */
+async function rollBack(client: pg.PoolClient): Promise<boolean> {
+  try {
+    await client.query("ROLLBACK");
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 /** Runs `operation` in a transaction that commits when it resolves and rolls back otherwise. */
 export async function runInTransaction<T>(
@@ -13,8 +24,9 @@ export async function runInTransaction<T>(
     client.release();
     return result;
   } catch (error) {
-    // Closing the connection rolls back, and also works when the connection is what failed.
-    client.release(true);
+    // ROLLBACK on a failed connection would wait for another timeout. Closing it also rolls back.
+    const isReusable = !isDatabaseUnavailable(error) && (await rollBack(client));
+    client.release(!isReusable);
     throw error;
   }
 }

@@ -2,7 +2,7 @@ import { Router } from "express";
 import { z } from "zod";
 import type { ZodOpenApiPathsObject } from "zod-openapi";
 import type { Queryable } from "../database/pool.ts";
-import { describeProblemResponse } from "../http/problem.ts";
+import { databaseErrorResponses } from "../http/problem.ts";
 
 export const healthPaths: ZodOpenApiPathsObject = {
   "/health": {
@@ -14,7 +14,7 @@ export const healthPaths: ZodOpenApiPathsObject = {
           description: "Ready",
           content: { "application/json": { schema: z.object({ status: z.literal("ok") }) } },
         },
-        503: describeProblemResponse("The database is unavailable"),
+        ...databaseErrorResponses,
       },
     },
   },

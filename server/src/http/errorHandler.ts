@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler, RequestHandler } from "express";
 import type { Logger } from "pino";
 import { isDatabaseUnavailable } from "../database/errors.ts";
-import { ProblemError, sendProblem } from "./problem.ts";
+import { isClientError, ProblemError, sendProblem } from "./problem.ts";
 
 export const handleUnknownRoute: RequestHandler = (request, response) => {
   sendProblem(response, 404, `No route matches ${request.method} ${request.path}`);
@@ -11,7 +11,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
     if (response.headersSent) {
       next(error);
-    } else if (error instanceof ProblemError) {
+    } else if (error instanceof ProblemError || isClientError(error)) {
       sendProblem(response, error.status, error.message);
     } else if (isDatabaseUnavailable(error)) {
       sendProblem(response.set("Retry-After", "10"), 503, "The database is unavailable");

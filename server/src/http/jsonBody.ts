@@ -1,0 +1,32 @@
+import express, { type RequestHandler } from "express";
+import type { z } from "zod";
+import type { ZodOpenApiRequestBodyObject, ZodOpenApiResponsesObject } from "zod-openapi";
+import { describeProblemResponse, isClientError, ProblemError } from "./problem.ts";
+
+const MAX_BODY_KB = 32;
+const TOO_LARGE_DETAIL = `body must be at most ${MAX_BODY_KB} kB`;
+const MEDIA_TYPE_DETAIL = "Content-Type must be application/json";
+
+// With strict off, a JSON scalar reaches the route's schema, whose error names the value.
+const parseJson = express.json({ limit: `${MAX_BODY_KB}kb`, strict: false });
+
+function toProblemError(error: unknown): unknown {
+  if (!isClientError(error)) return error;
+  const detail =
+    error.status === 413 ? TOO_LARGE_DETAIL : `body must be valid JSON: ${error.message}`;
+  return new ProblemError(error.status, detail);
+}
+
+export const parseJsonBody: RequestHandler = (request, response, next) => {
+  if (request.is("json") === false) throw new ProblemError(415, MEDIA_TYPE_DETAIL);
+  parseJson(request, response, (error: unknown) => next(toProblemError(error)));
+};
+
+export function describeJsonBody(schema: z.ZodType): ZodOpenApiRequestBodyObject {
+  return { required: true, content: { "application/json": { schema } } };
+}
+
+export const jsonBodyErrorResponses: ZodOpenApiResponsesObject = {
+  413: describeProblemResponse(TOO_LARGE_DETAIL),
+  415: describeProblemResponse(MEDIA_TYPE_DETAIL),
+};
