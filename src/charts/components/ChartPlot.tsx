@@ -1,0 +1,59 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Line, Rect } from "react-native-svg";
+import { ReferenceLine } from "@/charts/components/ReferenceLine";
+import { SeriesPaths } from "@/charts/components/SeriesPaths";
+import { MAX_LABEL_SCALE, type ChartLabel, type ChartLayout } from "@/charts/layout";
+import { Text } from "@/ui/Text";
+import { useColors, type ColorName } from "@/ui/theme";
+
+type LabelProps = { label: ChartLabel; align?: "left" | "center"; color?: ColorName };
+
+function Label({ label, align = "center", color = "textSecondary" }: LabelProps) {
+  return (
+    <Text
+      variant="caption"
+      color={color}
+      align={align}
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      style={[styles.label, label.frame]}
+    >
+      {label.text}
+    </Text>
+  );
+}
+
+/** Everything in a chart that does not change while it is scrubbed. */
+export const ChartPlot = memo(function ChartPlot({ layout }: { layout: ChartLayout }) {
+  const { size, geometry, shadedSpans, valueTicks, timeLabels, referenceLine } = layout;
+  const colors = useColors();
+  return (
+    <View aria-hidden style={styles.plot}>
+      <Svg {...size}>
+        {shadedSpans.map(({ x, width, color }, index) => (
+          <Rect key={index} x={x} width={width} height={geometry.height} fill={colors[color]} />
+        ))}
+        {valueTicks.map(({ y }) => (
+          <Line key={y} x2={geometry.width} y1={y} y2={y} stroke={colors.border} />
+        ))}
+        {referenceLine && <ReferenceLine y={referenceLine.y} width={geometry.width} />}
+        {geometry.series.map((series, index) => (
+          <SeriesPaths key={index} series={series} />
+        ))}
+      </Svg>
+      {valueTicks.map((tick) => (
+        <Label key={tick.y} label={tick} align="left" />
+      ))}
+      {timeLabels.map((label) => (
+        <Label key={label.frame.left} label={label} />
+      ))}
+      {referenceLine && <Label label={referenceLine} color="textPrimary" />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  plot: { position: "absolute", pointerEvents: "none" },
+  label: { position: "absolute" },
+});
