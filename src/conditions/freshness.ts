@@ -14,10 +14,14 @@ function listReadingTimes({ observedAt }: Conditions): string[] {
   return [observedAt.levelFt, observedAt.windMph].filter((time) => time !== null);
 }
 
+export function findOldestStaleTimeMs(times: (string | null)[], nowMs: number): number | null {
+  const staleTimes = times.filter((time) => time !== null).filter((time) => isStale(time, nowMs));
+  return staleTimes.length > 0 ? Math.min(...staleTimes.map(Date.parse)) : null;
+}
+
 /** The time of the oldest stale reading, or null when neither the level nor the wind is stale. */
 export function getStaleReadingTimeMs(conditions: Conditions, nowMs: number): number | null {
-  const staleTimes = listReadingTimes(conditions).filter((time) => isStale(time, nowMs));
-  return staleTimes.length > 0 ? Math.min(...staleTimes.map(Date.parse)) : null;
+  return findOldestStaleTimeMs(listReadingTimes(conditions), nowMs);
 }
 
 export function getLatestReadingTimeMs(conditions: Conditions): number | null {

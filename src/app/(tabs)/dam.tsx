@@ -1,5 +1,1 @@
-import { Screen } from "@/ui/Screen";
-
-export default function DamRoute() {
-  return <Screen title="Dam">{null}</Screen>;
-}
+export { DamScreen as default } from "@/dam/components/DamScreen";
