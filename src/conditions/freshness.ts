@@ -2,8 +2,8 @@ import type { Conditions, SourceStatus } from "@/api/generated";
 import { formatTimestamp } from "@/time/format";
 import { HOUR_MS, MINUTE_MS } from "@/time/units";
 
-const STALE_AFTER_MS = 2 * HOUR_MS;
-const WARNING_CHECK_OVERDUE_MS = 30 * MINUTE_MS;
+export const STALE_AFTER_MS = 2 * HOUR_MS;
+export const WARNING_CHECK_OVERDUE_MS = 30 * MINUTE_MS;
 
 export function isStale(observedAt: string | null, nowMs: number): boolean {
   return observedAt !== null && nowMs - Date.parse(observedAt) > STALE_AFTER_MS;

@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
 import type { TextStyle } from "react-native";
 
-const FIXED_COLORS = {
+export const FIXED_COLORS = {
   goodFill: "#2DBE8A",
   fairFill: "#F5B231",
   poorFill: "#EF6155",
