@@ -1,11 +1,31 @@
 import { Router } from "express";
-import type pg from "pg";
 import type { ZodOpenApiPathsObject } from "zod-openapi";
-import type { CachedResource } from "../http/cachedResponse.ts";
+import type { Queryable } from "../database/pool.ts";
+import { createCachedResponse, type CachedResource } from "../http/cachedResponse.ts";
+import { listPlaces } from "./repository.ts";
+import { placeSchema } from "./schemas.ts";
 
-export const placesPaths: ZodOpenApiPathsObject = {};
+export const placesPaths: ZodOpenApiPathsObject = {
+  "/places": {
+    get: {
+      operationId: "getPlaces",
+      summary: "The lake's ramps, marinas and parks, ordered by id",
+      responses: {
+        200: {
+          description: "OK",
+          content: { "application/json": { schema: placeSchema.array() } },
+        },
+        304: { description: "Unchanged since the ETag in If-None-Match" },
+      },
+    },
+  },
+};
 
-export const createPlacesResource: (pool: pg.Pool) => CachedResource = () => ({
-  router: Router(),
-  refresh: () => Promise.resolve(),
-});
+export function createPlacesResource(database: Queryable): CachedResource {
+  // Every request revalidates, so that no HTTP cache delays a closure.
+  const cachedResponse = createCachedResponse("public, max-age=0, must-revalidate");
+  return {
+    router: Router().get("/places", cachedResponse.send),
+    refresh: async () => cachedResponse.update(await listPlaces(database)),
+  };
+}
