@@ -28,7 +28,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.set("trust proxy", config.TRUST_PROXY_HOPS);
   app.use(createRequestLogger(logger), helmet(), ...middleware);
 
-  app.use(resources.map((resource) => resource.router));
+  for (const { router } of resources) app.use(router);
   app.use(createHealthRouter(pool));
   app.get("/openapi.json", (_request, response) => response.json(openApiDocument));
 

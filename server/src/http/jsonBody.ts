@@ -3,12 +3,12 @@ import type { z } from "zod";
 import type { ZodOpenApiRequestBodyObject, ZodOpenApiResponsesObject } from "zod-openapi";
 import { describeProblemResponse, isClientError, ProblemError } from "./problem.ts";
 
-const MAX_BODY_KB = 32;
-const TOO_LARGE_DETAIL = `body must be at most ${MAX_BODY_KB} kB`;
+const MAX_BODY_BYTES = 32 * 1024;
+const TOO_LARGE_DETAIL = `body must be at most ${MAX_BODY_BYTES / 1024} kB`;
 const MEDIA_TYPE_DETAIL = "Content-Type must be application/json";
 
 // With strict off, a JSON scalar reaches the route's schema, whose error names the value.
-const parseJson = express.json({ limit: `${MAX_BODY_KB}kb`, strict: false });
+const parseJson = express.json({ limit: MAX_BODY_BYTES, strict: false });
 
 function toProblemError(error: unknown): unknown {
   if (!isClientError(error)) return error;
@@ -19,6 +19,10 @@ function toProblemError(error: unknown): unknown {
 
 export const parseJsonBody: RequestHandler = (request, response, next) => {
   if (request.is("json") === false) throw new ProblemError(415, MEDIA_TYPE_DETAIL);
+  // express.json reads an oversized body to its end before it reports the error.
+  if (Number(request.get("Content-Length")) > MAX_BODY_BYTES) {
+    throw new ProblemError(413, TOO_LARGE_DETAIL);
+  }
   parseJson(request, response, (error: unknown) => next(toProblemError(error)));
 };
 

@@ -11,7 +11,7 @@ export function createEnumSchema<const T extends string[]>(values: T) {
 }
 
 export function createRangeSchema(min: number, max: number): z.ZodNumber {
-  return z.number(`must be a number between ${min} and ${max}`).min(min).max(max);
+  return z.number(`must be between ${min} and ${max}`).min(min).max(max);
 }
 
 /** Trimmed text that PostgreSQL can store. zod counts its length in Unicode code points. */
@@ -46,5 +46,5 @@ export function parseInput<T>(schema: z.ZodType<T>, input: unknown): T {
     (issue) =>
       `${issue.path.join(".") || "body"} ${issue.message}, received ${describeValue(issue.input)}`,
   );
-  throw new ProblemError(400, details.join("; "));
+  throw new ProblemError(400, [...new Set(details)].join("; "));
 }

@@ -1,6 +1,6 @@
 import axios from "axios";
 
-const SEND_TIMEOUT_MS = 10_000;
+export const SEND_TIMEOUT_MS = 10_000;
 
 export interface PushGateway {
   /** Resolves once the gateway has accepted the notification. */
