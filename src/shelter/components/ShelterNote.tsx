@@ -1,0 +1,43 @@
+import { View } from "react-native";
+import { useConditions } from "@/conditions/hooks/useConditions";
+import type { Coordinate } from "@/depth/grid";
+import { loadDepthGrid } from "@/depth/loaders";
+import {
+  computeShelter,
+  describeFetch,
+  describeOffshoreCaution,
+  SHELTER_RATINGS,
+} from "@/shelter/shelter";
+import { getShelterWind } from "@/shelter/wind";
+import { useNow } from "@/time/useNow";
+import { CautionNote } from "@/ui/CautionNote";
+import { IconCircle } from "@/ui/IconCircle";
+import { ListRow } from "@/ui/ListRow";
+import { SYMBOLS } from "@/ui/symbols";
+
+/** The wind shelter of a position. It renders nothing in light wind or away from the water. */
+export function ShelterNote(coordinate: Coordinate) {
+  const { data: conditions } = useConditions();
+  const nowMs = useNow();
+  const wind = conditions && getShelterWind(conditions, nowMs);
+  if (!wind) return null;
+
+  const shelter = computeShelter(coordinate, {
+    grid: loadDepthGrid(),
+    levelFt: conditions.levelFt,
+    windDirDeg: wind.directionDeg,
+  });
+  if (!shelter) return null;
+
+  const { label, tone } = SHELTER_RATINGS[shelter.rating];
+  return (
+    <View>
+      <ListRow
+        title={label}
+        subtitle={`The ${wind.description} crosses ${describeFetch(shelter)} to get here.`}
+        leading={<IconCircle symbol={SYMBOLS.wind} color={tone} background={`${tone}Background`} />}
+      />
+      {shelter.isWindOffshore && <CautionNote text={describeOffshoreCaution("here")} />}
+    </View>
+  );
+}

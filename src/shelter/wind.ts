@@ -1,0 +1,24 @@
+import type { Conditions } from "@/api/generated";
+import { isStale } from "@/conditions/freshness";
+import { formatCompassPoint } from "@/format";
+
+const MIN_WIND_MPH = 10;
+
+export type ShelterWind = {
+  /** The direction that the wind blows from. */
+  directionDeg: number;
+  /** "18 mph SSW wind" */
+  description: string;
+};
+
+/** The wind to find shelter from, or null when it is light, variable, missing or stale. */
+export function getShelterWind(conditions: Conditions, nowMs: number): ShelterWind | null {
+  const { windMph, windDirDeg, isWindForecast, observedAt } = conditions;
+  if (windMph === null || windMph < MIN_WIND_MPH || windDirDeg === null) return null;
+  if (isStale(observedAt.windMph, nowMs)) return null;
+  const description = `${windMph} mph ${formatCompassPoint(windDirDeg)} wind`;
+  return {
+    directionDeg: windDirDeg,
+    description: isWindForecast ? `forecast ${description}` : description,
+  };
+}
