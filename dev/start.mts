@@ -8,6 +8,8 @@ if (!existsSync("server/node_modules")) {
   process.exit(1);
 }
 
+if (existsSync("server/.env")) process.loadEnvFile("server/.env");
+
 const { result } = concurrently(
   [
     { name: "server", command: "node dev/main.ts", cwd: "server" },
