@@ -3,45 +3,74 @@ import { LAKE } from "../../src/lake.ts";
 import { floorTime, HOUR_MS } from "../../src/time.ts";
 import type { StubState } from "./stubState.ts";
 
-/** The forecast moves from the scenario's weather to the weekly pattern over this many hours. */
+/** The scenario's difference from the weekly pattern decays to zero over this many hours. */
 const BLEND_HOUR_COUNT = 9;
+const KEYFRAME_INTERVAL_HOURS = 3;
 
-/** One entry per day from today. Wind and rain reach their maximum at `peakHour`. */
+/**
+ * A spring week from today: a breezy midday, a calm morning, a southerly gale, a cold front with
+ * storms, a north wind that dies down, high pressure, and returning cloud and wind. Each array holds
+ * keyframes from midnight to 9 PM.
+ */
+// prettier-ignore
 const WEEKLY_PATTERN = [
-  { highF: 84, maxWindMph: 9, windDirDeg: 190, maxPrecipPct: 10, peakHour: 13 },
-  { highF: 86, maxWindMph: 17, windDirDeg: 170, maxPrecipPct: 0, peakHour: 17 },
-  { highF: 81, maxWindMph: 34, windDirDeg: 200, maxPrecipPct: 15, peakHour: 13 },
-  { highF: 74, maxWindMph: 24, windDirDeg: 310, maxPrecipPct: 95, peakHour: 13 },
-  { highF: 76, maxWindMph: 23, windDirDeg: 350, maxPrecipPct: 20, peakHour: 7 },
-  { highF: 80, maxWindMph: 7, windDirDeg: 90, maxPrecipPct: 0, peakHour: 14 },
-  { highF: 82, maxWindMph: 22, windDirDeg: 150, maxPrecipPct: 35, peakHour: 17 },
+  { tempF: [67, 65, 64, 75, 81, 84, 82, 73], windMph: [ 8,  7, 10, 18, 23, 20,  8,  5], windDirDeg: 200, skyCoverPct: 10, precipPct: [ 0,  0,  5, 10, 10, 10,  5,  0] },
+  { tempF: [66, 63, 61, 71, 81, 86, 84, 76], windMph: [ 4,  3,  3,  5, 10, 17, 19, 16], windDirDeg: 170, skyCoverPct: 15, precipPct: [ 0,  0,  0,  0,  0,  5,  5,  5] },
+  { tempF: [72, 70, 69, 73, 78, 81, 80, 76], windMph: [16, 18, 21, 25, 29, 27, 23, 21], windDirDeg: 180, skyCoverPct: 55, precipPct: [ 5, 10, 10, 10, 15, 20, 25, 30] },
+  { tempF: [73, 72, 71, 73, 74, 66, 63, 60], windMph: [17, 14, 12, 15, 24, 26, 21, 20], windDirDeg: 300, skyCoverPct: 95, precipPct: [35, 45, 65, 80, 95, 85, 60, 30] },
+  { tempF: [57, 54, 52, 59, 69, 76, 74, 65], windMph: [20, 21, 23, 22, 17, 10,  6,  4], windDirDeg: 350, skyCoverPct: 45, precipPct: [20, 15, 10,  5,  0,  0,  0,  0] },
+  { tempF: [59, 56, 55, 65, 75, 80, 78, 70], windMph: [ 3,  2,  2,  4,  6,  7,  6,  4], windDirDeg:  90, skyCoverPct:  5, precipPct: [ 0,  0,  0,  0,  0,  0,  0,  0] },
+  { tempF: [65, 63, 62, 70, 78, 82, 80, 73], windMph: [ 4,  5,  6, 10, 17, 22, 21, 13], windDirDeg: 150, skyCoverPct: 75, precipPct: [ 0,  5,  5, 10, 20, 35, 30, 10] },
 ] as const;
 
-export function getSampleForecastHour({ scenario, startedAtMs }: StubState, timeMs: number) {
+function getPatternHour(startedAtMs: number, timeMs: number) {
   const time = DateTime.fromMillis(timeMs, { zone: LAKE.timeZone });
   const firstDay = DateTime.fromMillis(startedAtMs, { zone: LAKE.timeZone }).startOf("day");
   const dayIndex = Math.floor(time.diff(firstDay, "days").days);
-  const day = WEEKLY_PATTERN[dayIndex % WEEKLY_PATTERN.length] ?? WEEKLY_PATTERN[0];
+  const getDay = (index: number) =>
+    WEEKLY_PATTERN.at(index % WEEKLY_PATTERN.length) ?? WEEKLY_PATTERN[0];
+  const day = getDay(dayIndex);
+  const position = time.hour / KEYFRAME_INTERVAL_HOURS;
 
-  const getDailyCycle = (peakHour: number) =>
-    (1 + Math.cos((Math.PI * (time.hour - peakHour)) / 12)) / 2;
-  const elapsedHours = Math.max(0, timeMs - floorTime(startedAtMs, HOUR_MS)) / HOUR_MS;
-  const patternWeight = Math.min(elapsedHours / BLEND_HOUR_COUNT, 1) ** 2;
-  const blendValues = (current: number | null, pattern: number) =>
-    (current ?? pattern) * (1 - patternWeight) + pattern * patternWeight;
+  function interpolateKeyframes(field: "tempF" | "windMph" | "precipPct") {
+    const keyframes = [...day[field], getDay(dayIndex + 1)[field][0]];
+    const [start = 0, end = 0] = keyframes.slice(Math.floor(position));
+    return start + (end - start) * (position % 1);
+  }
 
-  const { weather } = scenario;
-  const intensity = 0.25 + 0.75 * getDailyCycle(day.peakHour);
-  const windMph = blendValues(weather.windMph, day.maxWindMph * intensity);
-  const patternPrecipPct = day.maxPrecipPct * intensity;
-  const precipPct = blendValues(weather.precipPct, patternPrecipPct);
+  const precipPct = interpolateKeyframes("precipPct");
   return {
-    tempF: blendValues(weather.tempF, day.highF - 22 * (1 - getDailyCycle(16))),
+    ...day,
+    tempF: interpolateKeyframes("tempF"),
+    windMph: interpolateKeyframes("windMph"),
+    precipPct,
+    thunderPct: Math.max(0, precipPct - 20),
+  };
+}
+
+/** The weekly pattern, offset so that it starts at the scenario's weather. */
+export function getSampleForecastHour({ scenario, startedAtMs }: StubState, timeMs: number) {
+  const firstHourMs = floorTime(startedAtMs, HOUR_MS);
+  const firstPatternHour = getPatternHour(startedAtMs, firstHourMs);
+  const patternHour = getPatternHour(startedAtMs, timeMs);
+  const elapsedHours = Math.max(0, timeMs - firstHourMs) / HOUR_MS;
+  const scenarioWeight = 1 - Math.min(elapsedHours / BLEND_HOUR_COUNT, 1) ** 2;
+
+  function blendField(field: "tempF" | "windMph" | "precipPct" | "thunderPct") {
+    const offset = (scenario.weather[field] ?? firstPatternHour[field]) - firstPatternHour[field];
+    return patternHour[field] + offset * scenarioWeight;
+  }
+
+  const clampPercent = (percent: number) => Math.min(100, Math.max(0, percent));
+  const windMph = Math.max(0, blendField("windMph"));
+  const precipPct = clampPercent(blendField("precipPct"));
+  return {
+    tempF: blendField("tempF"),
     windMph,
     gustMph: windMph * 1.3,
-    windDirDeg: patternWeight < 1 ? weather.windDirDeg : day.windDirDeg,
+    windDirDeg: scenarioWeight > 0 ? scenario.weather.windDirDeg : patternHour.windDirDeg,
     precipPct,
-    thunderPct: blendValues(weather.thunderPct, Math.max(0, patternPrecipPct - 20)),
-    skyCoverPct: Math.min(100, 5 + 2.4 * precipPct),
+    thunderPct: clampPercent(blendField("thunderPct")),
+    skyCoverPct: Math.max(patternHour.skyCoverPct, precipPct),
   };
 }
