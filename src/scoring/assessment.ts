@@ -24,6 +24,12 @@ export type Assessment = {
   staleReadingTimeMs: number | null;
 };
 
+export type ScoredAssessment = Assessment & { scores: Scores };
+
+export function hasScores(assessment: Assessment): assessment is ScoredAssessment {
+  return assessment.scores !== null;
+}
+
 type AssessmentOptions = {
   weather: Weather;
   timeMs: number;

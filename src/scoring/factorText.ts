@@ -46,6 +46,7 @@ function describeWind({ windMph, gustMph }: Weather, subject: ScoreSubject): str
   const speed = scoredWindMph === windMph ? `${windMph} mph` : `Gusts to ${scoredWindMph} mph`;
   if (subject === "overall") {
     const exceeded = ACTIVITIES.filter((activity) => scoredWindMph > WIND_LIMITS_MPH[activity]);
+    if (exceeded.length === ACTIVITIES.length) return `${speed}, over every limit`;
     return exceeded.length === 0
       ? `${speed}, within every limit`
       : `${speed}, over ${exceeded.length} of the ${ACTIVITIES.length} limits`;
@@ -75,9 +76,15 @@ function describePrecipitation({ precipPct }: Weather): string {
   return `${precipPct}%${precipPct > MAX_DRY_PRECIP_PCT ? `, over ${MAX_DRY_PRECIP_PCT}%` : ""}`;
 }
 
+function describeLevel({ poolDifferenceFt, isForecast }: Assessment): string {
+  if (poolDifferenceFt === null) return NOT_REPORTED;
+  // No agency forecasts the level.
+  return describePoolDifference(poolDifferenceFt) + (isForecast ? " at last reading" : "");
+}
+
 /** The input behind a factor's points. */
 export function describeFactor(name: FactorName, subject: ScoreSubject, assessment: Assessment) {
-  const { weather, hazards, isNight, timeMs, poolDifferenceFt } = assessment;
+  const { weather, hazards, isNight, timeMs } = assessment;
   switch (name) {
     case "warning":
       return hazards[0] && describeHazard(hazards[0], assessment);
@@ -92,6 +99,6 @@ export function describeFactor(name: FactorName, subject: ScoreSubject, assessme
     case "daylight":
       return `${isNight ? "Dark until" : "Sunset at"} ${formatClockTime(getNextSunEvent(timeMs).timeMs)}`;
     case "level":
-      return poolDifferenceFt === null ? NOT_REPORTED : describePoolDifference(poolDifferenceFt);
+      return describeLevel(assessment);
   }
 }

@@ -86,7 +86,7 @@ export function computeScores(inputs: ScoreInputs): Scores {
 }
 
 /** The factor that costs the most points, or undefined when none costs any. */
-export function findLargestDeduction({ factors }: Score): Factor | undefined {
+export function findLargestDeduction({ factors }: Pick<Score, "factors">): Factor | undefined {
   const lowestDelta = Math.min(...factors.map((factor) => factor.delta));
   return factors.find((factor) => factor.delta < 0 && factor.delta === lowestDelta);
 }

@@ -1,9 +1,9 @@
 import { getTimes } from "suncalc";
 import { LAKE } from "@/lake";
-import { getLakeDayIndex } from "@/time/lakeTime";
+import { STANDARD_OFFSET_MS } from "@/time/lakeTime";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/time/units";
 
-const LOCAL_NOON_UTC_MS = 18 * HOUR_MS;
+const LOCAL_NOON_UTC_MS = 12 * HOUR_MS + STANDARD_OFFSET_MS;
 const TWILIGHT_MS = 75 * MINUTE_MS;
 
 type SunTimes = { sunriseMs: number; sunsetMs: number };
@@ -27,12 +27,18 @@ export function getSunTimes(dayIndex: number): SunTimes {
   return sunTimes;
 }
 
+/** The day of the next sunset: today until the sun sets, then tomorrow. */
+export function getDaylightDayIndex(timeMs: number): number {
+  // Standard midnight is always dark, so a fixed offset suffices and avoids a slow Intl call.
+  const dayIndex = Math.floor((timeMs - STANDARD_OFFSET_MS) / DAY_MS);
+  return timeMs < getSunTimes(dayIndex).sunsetMs ? dayIndex : dayIndex + 1;
+}
+
 export function getNextSunEvent(timeMs: number): SunEvent {
-  const dayIndex = getLakeDayIndex(timeMs);
-  const { sunriseMs, sunsetMs } = getSunTimes(dayIndex);
-  if (timeMs < sunriseMs) return { name: "sunrise", timeMs: sunriseMs };
-  if (timeMs < sunsetMs) return { name: "sunset", timeMs: sunsetMs };
-  return { name: "sunrise", timeMs: getSunTimes(dayIndex + 1).sunriseMs };
+  const { sunriseMs, sunsetMs } = getSunTimes(getDaylightDayIndex(timeMs));
+  return timeMs < sunriseMs
+    ? { name: "sunrise", timeMs: sunriseMs }
+    : { name: "sunset", timeMs: sunsetMs };
 }
 
 export function isNightAt(timeMs: number): boolean {

@@ -17,8 +17,38 @@ export const formatWeekday = createTimeFormatter({ weekday: "long" });
 export const formatShortWeekday = createTimeFormatter({ weekday: "short" });
 /** "May 12" */
 export const formatMonthDay = createTimeFormatter({ month: "short", day: "numeric" });
+/** "Wednesday, May 12" */
+export const formatWeekdayDate = createTimeFormatter({
+  weekday: "long",
+  month: "short",
+  day: "numeric",
+});
 /** "May 12, 2027" */
 export const formatDate = createTimeFormatter({ month: "short", day: "numeric", year: "numeric" });
+
+/** "1 PM" on the hour, otherwise "1:30 PM". */
+export function formatHour(timeMs: number): string {
+  return formatClockTime(timeMs).replace(":00", "");
+}
+
+/** "5–8 PM", "7 AM–2 PM". Both times must be on one day. */
+export function formatHourRange(startMs: number, endMs: number): string {
+  const start = formatHour(startMs);
+  const end = formatHour(endMs);
+  const endPeriod = end.slice(end.indexOf(" "));
+  return `${start.replace(endPeriod, "")}–${end}`;
+}
+
+/** Keeps each time in `text` on one line with its AM or PM. */
+export function preventTimeWrapping(text: string): string {
+  return text.replace(/ (?=[AP]M\b)/g, "\u00A0");
+}
+
+/** "today", "tomorrow", otherwise "Wednesday". */
+export function formatRelativeDay(timeMs: number, nowMs: number): string {
+  const dayCount = getLakeDayIndex(timeMs) - getLakeDayIndex(nowMs);
+  return ["today", "tomorrow"][dayCount] ?? formatWeekday(timeMs);
+}
 
 /** "9:35 AM" today, "Fri 6:00 PM" within six days, otherwise "May 12". */
 export function formatTimestamp(timeMs: number, nowMs: number): string {

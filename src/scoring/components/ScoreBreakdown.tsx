@@ -1,34 +1,20 @@
 import { StaleBanner } from "@/conditions/components/StaleBanner";
+import type { Outlook } from "@/outlook/outlook";
 import type { ScoreSubject } from "@/scoring/activities";
-import type { Assessment } from "@/scoring/assessment";
+import type { ScoredAssessment } from "@/scoring/assessment";
 import { listCautions } from "@/scoring/cautions";
 import { FactorList } from "@/scoring/components/FactorList";
 import { ScoreSummaryCard } from "@/scoring/components/ScoreSummaryCard";
 import { Banner } from "@/ui/Banner";
-import { Card } from "@/ui/Card";
-import { EmptyState } from "@/ui/EmptyState";
 import { SYMBOLS } from "@/ui/symbols";
 
-type Props = { subject: ScoreSubject; assessment: Assessment; onRetry: () => void };
+type Props = { subject: ScoreSubject; assessment: ScoredAssessment; outlook: Outlook };
 
-export function ScoreBreakdown({ subject, assessment, onRetry }: Props) {
-  const score = assessment.scores?.[subject];
-  if (!score) {
-    return (
-      <Card>
-        <EmptyState
-          symbol={SYMBOLS.wind}
-          title="No score right now"
-          message="Every score depends on the wind, which isn’t being reported."
-          action={{ label: "Check again", symbol: SYMBOLS.retry, onPress: onRetry }}
-        />
-      </Card>
-    );
-  }
+export function ScoreBreakdown({ subject, assessment, outlook }: Props) {
   return (
     <>
       <StaleBanner readingTimeMs={assessment.staleReadingTimeMs} variant="neutral" />
-      <ScoreSummaryCard subject={subject} score={score} assessment={assessment} />
+      <ScoreSummaryCard subject={subject} assessment={assessment} outlook={outlook} />
       {listCautions(subject, assessment).map(({ title, advice }) => (
         <Banner
           key={title}
@@ -38,7 +24,7 @@ export function ScoreBreakdown({ subject, assessment, onRetry }: Props) {
           message={advice}
         />
       ))}
-      <FactorList subject={subject} score={score} assessment={assessment} />
+      <FactorList subject={subject} score={assessment.scores[subject]} assessment={assessment} />
     </>
   );
 }

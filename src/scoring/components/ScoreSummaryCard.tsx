@@ -1,23 +1,35 @@
+import { router } from "expo-router";
 import { StyleSheet } from "react-native";
+import { NextWindowLink } from "@/outlook/components/NextWindowLink";
+import { OldForecastNote } from "@/outlook/components/OldForecastNote";
+import type { Outlook } from "@/outlook/outlook";
 import type { ScoreSubject } from "@/scoring/activities";
-import type { Assessment } from "@/scoring/assessment";
+import type { ScoredAssessment } from "@/scoring/assessment";
 import { summarizeScore } from "@/scoring/factorText";
 import { getRating } from "@/scoring/rating";
-import { MAX_SCORE, type Score } from "@/scoring/scores";
+import { MAX_SCORE } from "@/scoring/scores";
+import { getDaylightDayIndex } from "@/time/daylight";
+import { formatHour, formatRelativeDay } from "@/time/format";
+import { floorTime, HOUR_MS } from "@/time/units";
 import { Badge } from "@/ui/Badge";
 import { Card } from "@/ui/Card";
+import { Icon } from "@/ui/Icon";
 import { Measurement } from "@/ui/Measurement";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Row } from "@/ui/Row";
+import { SYMBOLS } from "@/ui/symbols";
 import { Text } from "@/ui/Text";
-import { SPACING } from "@/ui/theme";
+import { SPACING, useColors } from "@/ui/theme";
 
-type Props = { subject: ScoreSubject; score: Score; assessment: Assessment };
+type Props = { subject: ScoreSubject; assessment: ScoredAssessment; outlook: Outlook };
 
-export function ScoreSummaryCard({ subject, score, assessment }: Props) {
-  const rating = getRating(score.value, assessment.hazards);
+export function ScoreSummaryCard({ subject, assessment, outlook }: Props) {
+  const { scores, hazards, timeMs, isForecast } = assessment;
+  const score = scores[subject];
+  const rating = getRating(score.value, hazards);
   return (
     <Card>
+      {isForecast && <ForecastHeading timeMs={timeMs} nowMs={outlook.present.timeMs} />}
       <Row justify="space-between" wrap>
         <Measurement value={String(score.value)} unit={`of ${MAX_SCORE}`} variant="hero" />
         <Badge {...rating} />
@@ -26,8 +38,38 @@ export function ScoreSummaryCard({ subject, score, assessment }: Props) {
       <Text variant="headline" style={styles.summary}>
         {summarizeScore(subject, score, assessment)}
       </Text>
+      {hazards.length === 0 && (
+        <NextWindowLink
+          outlook={outlook}
+          firstDayIndex={getDaylightDayIndex(Math.max(timeMs, outlook.present.timeMs))}
+          subject={subject}
+          onOpenDate={(date) => router.navigate({ pathname: "/day", params: { date, subject } })}
+        />
+      )}
+      <OldForecastNote outlook={outlook} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ summary: { marginTop: SPACING.xs } });
+function ForecastHeading({ timeMs, nowMs }: { timeMs: number; nowMs: number }) {
+  const backgroundColor = useColors().primaryBackground;
+  return (
+    <Row style={[styles.forecastHeading, { backgroundColor }]}>
+      <Icon symbol={SYMBOLS.clock} size={18} color="primary" />
+      <Text variant="label" color="primary" role="heading" style={styles.forecastTitle}>
+        Forecast for {formatHour(floorTime(timeMs, HOUR_MS))} {formatRelativeDay(timeMs, nowMs)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginTop: SPACING.xs },
+  forecastHeading: {
+    marginTop: -SPACING.lg,
+    marginHorizontal: -SPACING.lg,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  forecastTitle: { flex: 1 },
+});

@@ -1,6 +1,8 @@
 import { StyleSheet } from "react-native";
 import type { Conditions } from "@/api/generated";
 import { LAKE } from "@/lake";
+import { OutlookCards } from "@/outlook/components/OutlookCards";
+import { getOutlook } from "@/outlook/outlook";
 import { ACTIVITIES } from "@/scoring/activities";
 import { assessPresent, type Assessment } from "@/scoring/assessment";
 import { getRating } from "@/scoring/rating";
@@ -56,6 +58,7 @@ export function TodayContent({ conditions, nowMs }: { conditions: Conditions; no
         <WavesCard conditions={conditions} nowMs={nowMs} />
       </TwoColumnGrid>
       <WeatherCard conditions={conditions} assessment={assessment} />
+      <OutlookCards outlook={getOutlook(conditions, assessment)} />
       <Text variant="caption" color="textSecondary" align="center" style={styles.footnote}>
         Scores rate the weather and water, not the bite.{"\n"}Data from USGS, the Army Corps and the
         NWS.
