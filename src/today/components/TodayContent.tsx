@@ -7,6 +7,7 @@ import { ACTIVITIES } from "@/scoring/activities";
 import { assessPresent, type Assessment } from "@/scoring/assessment";
 import { getRating } from "@/scoring/rating";
 import { getRecommendation } from "@/scoring/recommendation";
+import { LaunchCard } from "@/shelter/components/LaunchCard";
 import { ActivityCard } from "@/today/components/ActivityCard";
 import { FreshnessNotices } from "@/today/components/FreshnessNotices";
 import { HazardBanners } from "@/today/components/HazardBanners";
@@ -57,6 +58,7 @@ export function TodayContent({ conditions, nowMs }: { conditions: Conditions; no
         <WindCard conditions={conditions} nowMs={nowMs} />
         <WavesCard conditions={conditions} nowMs={nowMs} />
       </TwoColumnGrid>
+      <LaunchCard conditions={conditions} assessment={assessment} />
       <WeatherCard conditions={conditions} assessment={assessment} />
       <OutlookCards outlook={getOutlook(conditions, assessment)} />
       <Text variant="caption" color="textSecondary" align="center" style={styles.footnote}>
