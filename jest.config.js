@@ -2,7 +2,7 @@
 process.env.TZ = "Asia/Tokyo";
 
 const SOURCE_PATTERN = "\\.[jt]sx?$";
-const ES_MODULE_PACKAGES = "d3-|internmap|supercluster|kdbush|fast-check|pure-rand";
+const ES_MODULE_PACKAGES = "d3-|internmap|supercluster|kdbush|fast-check|pure-rand|quick-lru";
 
 function createProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
