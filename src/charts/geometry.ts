@@ -66,7 +66,7 @@ function buildSeriesGeometry(
       areaPath += `${runPath}V${bottomY}H${startX}Z`;
     }
   }
-  return { ...style, ys, linePath, areaPath, isolatedPointsPath };
+  return { ...style, xs, ys, linePath, areaPath, isolatedPointsPath };
 }
 
 /** Projects `data` onto a plot of the given size and builds its SVG paths. */

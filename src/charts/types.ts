@@ -4,6 +4,8 @@ export type ChartSeries = {
   /** One value for each of `ChartData.timesMs`. A null is drawn as a gap. */
   values: readonly (number | null)[];
   color: ColorName;
+  /** One color for each value, blended along the line. `color` then marks only the cursor. */
+  pointColors?: readonly ColorName[];
   isDashed?: boolean;
   hasAreaFill?: boolean;
 };
