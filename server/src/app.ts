@@ -1,5 +1,5 @@
 import express, { type Express, type RequestHandler } from "express";
-import helmet from "helmet";
+import { strictTransportSecurity, xContentTypeOptions } from "helmet";
 import type pg from "pg";
 import type { Logger } from "pino";
 import { createAlertsRouter } from "./alerts/routes.ts";
@@ -26,7 +26,10 @@ export function createApp(dependencies: AppDependencies): Express {
   const { config, pool, logger, resources, middleware } = dependencies;
   const app = express();
   app.set("trust proxy", config.TRUST_PROXY_HOPS);
-  app.use(createRequestLogger(logger), helmet(), ...middleware);
+  app.disable("x-powered-by");
+  app.use(createRequestLogger(logger));
+  // The rest of helmet's headers protect HTML pages, and this server sends only JSON.
+  app.use(strictTransportSecurity(), xContentTypeOptions(), ...middleware);
 
   for (const { router } of resources) app.use(router);
   app.use(createHealthRouter(pool));

@@ -1,6 +1,6 @@
-import { pino } from "pino";
 import { expect, test } from "vitest";
 import committedDocument from "../openapi.json" with { type: "json" };
+import { createRecordingLogger } from "./support/logger.ts";
 import { startTestServer } from "./support/server.ts";
 
 test("GET /health reports readiness", async () => {
@@ -25,12 +25,11 @@ test("answers an unknown route with a problem document", async () => {
 });
 
 test("logs a request without its address, headers, ID or query", async () => {
-  const lines = [];
-  const logger = pino({ base: null }, { write: (line) => lines.push(line) });
+  const { logger, logLines } = createRecordingLogger();
   const { api } = await startTestServer({ logger });
   await api.get("/health/secret?key=secret").set("Authorization", "Bearer secret");
 
-  const findRequestLine = () => lines.find((line) => line.includes('"path":"/health"'));
+  const findRequestLine = () => logLines.find((line) => line.includes('"path":"/health"'));
   await expect.poll(findRequestLine).toBeDefined();
   expect(findRequestLine()).not.toMatch(/secret|127\.0\.0\.1/);
 });

@@ -1,19 +1,17 @@
-import type { Request, RequestHandler, Response } from "express";
+import type { RequestHandler } from "express";
 import type { Logger } from "pino";
-import { pinoHttp } from "pino-http";
 
 /** Logs the method, first path segment and status: no address, header, ID, query or body. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return pinoHttp({
-    logger,
-    wrapSerializers: false,
-    serializers: {
-      req: (request: Request) => ({
-        method: request.method,
-        path: /^\/[a-z.]*(?=$|[/?])/.exec(request.originalUrl)?.[0],
-      }),
-      res: (response: Response) => ({ status: response.statusCode }),
-      err: (error: Error) => error.message,
-    },
-  });
+  return ({ method, url }, response, next) => {
+    const startMs = performance.now();
+    response.on("close", () => {
+      const path = /^\/[a-z.]*(?=$|[/?])/.exec(url)?.[0];
+      // The status is null when the client disconnected before the response.
+      const status = response.headersSent ? response.statusCode : null;
+      const durationMs = Math.round(performance.now() - startMs);
+      logger.info({ method, path, status, durationMs }, "Request");
+    });
+    next();
+  };
 }
