@@ -68,5 +68,6 @@ async function checkRules(context: CheckContext, lockClient: Queryable, limits: 
     await recordFiring(pool, rule, Date.now());
     counts.sentCount += 1;
   });
-  logger.info({ ...counts, rearmedCount: clearedRules.length }, "Checked alerts");
+  const durationMs = Date.now() - nowMs;
+  logger.info({ ...counts, rearmedCount: clearedRules.length, durationMs }, "Checked alerts");
 }

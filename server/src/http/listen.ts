@@ -2,6 +2,10 @@ import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 import { isIPv6, type AddressInfo } from "node:net";
 
+// Longer than a load balancer's usual 60 s, so that it never reuses a connection as it closes.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
 export type Listener = {
   url: string;
   /** Stops accepting connections and gives open requests `drainTimeoutMs` to finish. */
@@ -14,13 +18,16 @@ export async function startListening(
   host: string,
   port: number,
 ): Promise<Listener> {
-  const server = createServer(handleRequest).listen(port, host);
-  await once(server, "listening");
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, handleRequest);
+  await once(server.listen(port, host), "listening");
   const address = server.address() as AddressInfo;
 
   async function close(drainTimeoutMs: number) {
     const drainTimer = setTimeout(() => server.closeAllConnections(), drainTimeoutMs);
+    // server.close() leaves a keep-alive connection open if it has a request in flight.
+    const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     await once(server.close(), "close");
+    clearInterval(idleTimer);
     clearTimeout(drainTimer);
   }
 

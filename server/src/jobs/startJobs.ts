@@ -38,10 +38,22 @@ export function startJobs(context: JobContext, resources: CachedResource[]): Job
     if (source.id === "usgs") await runJob("alert check", () => checkAlerts(context));
   }
 
-  async function pollSources() {
-    await Promise.all(
-      sources.map((source) => runJob(`poll ${source.id}`, () => pollAndPublish(source, true))),
-    );
+  function forcePoll(source: Source) {
+    return runJob(`poll ${source.id}`, () => pollAndPublish(source, true));
+  }
+
+  /** Resolves after the first poll. Later due times are in the database, shared by replicas. */
+  function startPolling(source: Source) {
+    const firstPoll = forcePoll(source);
+    scheduleJob(`poll ${source.id}`, EVERY_FIVE_SECONDS, async () => {
+      await firstPoll;
+      await pollAndPublish(source, false);
+    });
+    return firstPoll;
+  }
+
+  async function runForEachSource(poll: (source: Source) => Promise<void>) {
+    await Promise.all(sources.map(poll));
   }
 
   async function backfillAndPublish() {
@@ -49,17 +61,13 @@ export function startJobs(context: JobContext, resources: CachedResource[]): Job
     await refreshResources();
   }
 
-  // Each source's due time is in the database, where replicas share it.
-  for (const source of sources) {
-    scheduleJob(`poll ${source.id}`, EVERY_FIVE_SECONDS, () => pollAndPublish(source, false));
-  }
   scheduleJob("refresh", EVERY_FIVE_SECONDS, refreshResources);
   scheduleJob("backfill", EVERY_MINUTE, backfillAndPublish);
 
   return {
-    initialPoll: pollSources(),
+    initialPoll: runForEachSource(startPolling),
     initialBackfill: runJob("backfill", backfillAndPublish),
-    pollSources,
+    pollSources: () => runForEachSource(forcePoll),
     stop,
   };
 }
