@@ -5,7 +5,7 @@ import { existsSync } from "node:fs";
 if (existsSync("server/.env")) process.loadEnvFile("server/.env");
 
 /** Starts the server's dev entry on a free port, with its own upstream stub and database. */
-export async function startBackend({ scenario, time }) {
+export async function startBackend({ scenario, time, historyDays = 8 }) {
   const child = fork("dev/main.ts", {
     cwd: "server",
     execArgv: [],
@@ -15,15 +15,20 @@ export async function startBackend({ scenario, time }) {
       LOG_LEVEL: "error",
       SCENARIO: scenario,
       START_TIME: time,
+      HISTORY_DAYS: String(historyDays),
       TEMPORARY_DATABASE: "true",
     },
   });
   const exited = once(child, "exit");
+  const backfilled = new Promise((resolve) => {
+    child.on("message", ({ isBackfilled }) => isBackfilled && resolve(undefined));
+  });
   const [message] = await Promise.race([once(child, "message"), exited]);
   if (!message?.url) throw new Error(`The dev server exited with code ${message}`);
 
   return {
     url: message.url,
+    waitForBackfill: () => backfilled,
     /** Changes what the agencies report, polls them and resolves to the pushes that were sent. */
     async updateScenario(changes) {
       const response = await fetch(`${message.url}/dev/scenario`, {

@@ -11,14 +11,19 @@ export const test = baseTest.extend({
   /** Starts a real server for this test and points the app at it. Both clocks start at `time`. */
   startServer: async ({ page }, provide) => {
     const backends = [];
-    await provide(async ({ scenario = "normal", time = SATURDAY_MORNING, changes = null } = {}) => {
-      const backend = await startBackend({ scenario, time });
-      backends.push(backend);
-      if (changes) await backend.updateScenario(changes);
-      await page.clock.install({ time });
-      await page.addInitScript((url) => localStorage.setItem("preview-api-url", url), backend.url);
-      return backend;
-    });
+    await provide(
+      async ({ scenario = "normal", time = SATURDAY_MORNING, changes = null, ...options } = {}) => {
+        const backend = await startBackend({ scenario, time, ...options });
+        backends.push(backend);
+        if (changes) await backend.updateScenario(changes);
+        await page.clock.install({ time });
+        await page.addInitScript(
+          (url) => localStorage.setItem("preview-api-url", url),
+          backend.url,
+        );
+        return backend;
+      },
+    );
     await page.close();
     await Promise.all(backends.map((backend) => backend.stop()));
   },

@@ -14,12 +14,14 @@ const devConfigSchema = configSchema.extend({
   SCENARIO: z.enum([...(Object.keys(SCENARIOS) as ScenarioName[]), "live"]).default("normal"),
   /** Starts the clock at this time, for repeatable screenshots and end-to-end tests. */
   START_TIME: z.iso.datetime({ offset: true }).optional(),
+  /** Shortens the sample history, for tests that do not need five years. */
+  HISTORY_DAYS: z.coerce.number().positive().default(SCENARIOS.normal.historyDays),
   /** Uses a new database and drops it on exit. */
   TEMPORARY_DATABASE: z.stringbool().default(false),
 });
 
 try {
-  const { SCENARIO, START_TIME, TEMPORARY_DATABASE, ...baseConfig } = parseConfig(
+  const { SCENARIO, START_TIME, HISTORY_DAYS, TEMPORARY_DATABASE, ...baseConfig } = parseConfig(
     devConfigSchema,
     process.env,
   );
@@ -42,7 +44,12 @@ try {
         pushGateway: new FakePushGateway(),
         middleware: [allowLocalOrigins],
       })
-    : startSampleServer(config, logger, SCENARIOS[SCENARIO]));
+    : startSampleServer(
+        // The stub has no rate limit, and with a key the backfill does not wait for one.
+        { ...config, USGS_API_KEY: "sample" },
+        logger,
+        { ...SCENARIOS[SCENARIO], historyDays: HISTORY_DAYS },
+      ));
   logger.info(SCENARIO === "live" ? "Serving live data" : `Serving sample data: ${SCENARIO}`);
 
   stopOnSignal(async () => {
@@ -50,9 +57,11 @@ try {
     if (TEMPORARY_DATABASE) await database.drop();
   });
 
-  // A parent process, such as the end-to-end tests, waits for this message.
+  // A parent process, such as the end-to-end tests, waits for these messages.
   await server.initialPoll;
   process.send?.({ url: server.url });
+  await server.initialBackfill;
+  process.send?.({ isBackfilled: true });
 } catch (error) {
   exitWithError(error);
 }

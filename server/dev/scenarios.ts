@@ -31,6 +31,10 @@ export type Scenario = {
   alerts: SampleAlert[];
   /** How long ago the agencies stopped publishing. */
   dataAgeHours: number;
+  /** How far back USGS and USACE have rows. Tests shorten it to keep the backfill small. */
+  historyDays: number;
+  /** A span for which USGS and USACE have no rows. */
+  gap: { startDaysAgo: number; endDaysAgo: number } | null;
   /** Every agency answers, with no rows. */
   isEmpty: boolean;
   faults: Partial<Record<Agency, Fault>>;
@@ -52,6 +56,8 @@ const normal: Scenario = {
   },
   alerts: [],
   dataAgeHours: 0,
+  historyDays: 2000,
+  gap: null,
   isEmpty: false,
   faults: {},
 };
@@ -133,6 +139,7 @@ export const SCENARIOS = {
   drought,
   "dam-outage": { ...normal, faults: { usace: "500" } },
   stale: { ...normal, dataAgeHours: 5 },
+  gap: { ...normal, gap: { startDaysAgo: 4.5, endDaysAgo: 3 } },
   empty: { ...normal, isEmpty: true },
 } satisfies Record<string, Scenario>;
 

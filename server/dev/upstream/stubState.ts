@@ -1,5 +1,5 @@
 import type { Reading } from "../../src/readings/reading.ts";
-import { HOUR_MS } from "../../src/time.ts";
+import { DAY_MS, HOUR_MS } from "../../src/time.ts";
 import type { Scenario } from "../scenarios.ts";
 
 export type StubState = {
@@ -15,6 +15,11 @@ export function getPublishedUntilMs({ scenario }: StubState): number {
   return Date.now() - scenario.dataAgeHours * HOUR_MS;
 }
 
+function isInGap({ scenario: { gap }, startedAtMs }: StubState, timeMs: number): boolean {
+  const daysAgo = (startedAtMs - timeMs) / DAY_MS;
+  return gap !== null && daysAgo <= gap.startDaysAgo && daysAgo > gap.endDaysAgo;
+}
+
 /** The multiples of `stepMs` from `startMs` to `endMs` that the agencies have published. */
 export function listPublishedTimes(
   state: StubState,
@@ -23,7 +28,11 @@ export function listPublishedTimes(
   stepMs: number,
 ): number[] {
   if (state.scenario.isEmpty) return [];
-  const firstIndex = Math.ceil(startMs / stepMs);
+  const oldestMs = state.startedAtMs - state.scenario.historyDays * DAY_MS;
+  const firstIndex = Math.ceil(Math.max(startMs, oldestMs) / stepMs);
   const lastIndex = Math.floor(Math.min(endMs, getPublishedUntilMs(state)) / stepMs);
-  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, i) => (firstIndex + i) * stepMs);
+  return Array.from(
+    { length: lastIndex - firstIndex + 1 },
+    (_, i) => (firstIndex + i) * stepMs,
+  ).filter((timeMs) => !isInGap(state, timeMs));
 }

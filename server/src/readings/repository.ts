@@ -1,6 +1,7 @@
 import type { Queryable } from "../database/pool.ts";
 import { toIsoString } from "../time.ts";
-import { isPlausibleReading, type Reading, type Series } from "./reading.ts";
+import { updateDailyMeans } from "./dailyMeans.ts";
+import { isPlausibleReading, sortAndDeduplicate, type Reading, type Series } from "./reading.ts";
 
 type ReadingRow = { observed_at: Date; value: number };
 
@@ -15,9 +16,12 @@ export async function saveReadings(
   readings: Reading[],
 ): Promise<void> {
   const nowMs = Date.now();
-  const plausibleReadings = readings.filter((reading) =>
+  const plausibleReadings = sortAndDeduplicate(readings).filter((reading) =>
     isPlausibleReading(series, reading, nowMs),
   );
+  const [first, last] = [plausibleReadings[0], plausibleReadings.at(-1)];
+  if (!first || !last) return;
+
   await database.query(
     `INSERT INTO readings (series, observed_at, value)
      SELECT $1, * FROM unnest($2::timestamptz[], $3::double precision[])
@@ -29,6 +33,10 @@ export async function saveReadings(
       plausibleReadings.map((reading) => reading.value),
     ],
   );
+  await updateDailyMeans(database, series, {
+    startMs: first.observedAtMs,
+    endMs: last.observedAtMs,
+  });
 }
 
 export async function findLatestReading(

@@ -9,10 +9,11 @@ import { createTestDatabase, silentLogger } from "./database.ts";
 
 /**
  * Starts the whole server against the upstream stub, until the test ends. Pass the `database` of
- * another server to restart it or to add a replica.
+ * another server to restart it or to add a replica. `historyDays` limits what the backfill finds.
  */
 export async function startTestServer({
   scenario = SCENARIOS.normal,
+  historyDays = 5,
   database = undefined,
   environment = {},
   logger = silentLogger,
@@ -20,7 +21,7 @@ export async function startTestServer({
   waitsForInitialPoll = true,
 } = {}) {
   database ??= await createTestDatabase();
-  const stub = await startUpstreamStub(scenario);
+  const stub = await startUpstreamStub({ ...scenario, historyDays });
   onTestFinished(stub.stop);
 
   const variables = { DATABASE_URL: database.url, PORT: "0", ...stub.baseUrls, ...environment };

@@ -14,7 +14,11 @@ const LEVEL_SERIES: UsgsSeriesFilter = {
   unit: "ft",
 };
 
-export type UsgsClient = { fetchLevelReadings: (range: TimeRange) => Promise<Reading[]> };
+export type UsgsClient = {
+  /** How many requests USGS allows in an hour. */
+  hourlyRequestLimit: number;
+  fetchLevelReadings: (range: TimeRange) => Promise<Reading[]>;
+};
 
 export function createUsgsClient(config: Config, signal: AbortSignal): UsgsClient {
   const fetchJson = createJsonFetcher({
@@ -46,5 +50,5 @@ export function createUsgsClient(config: Config, signal: AbortSignal): UsgsClien
     return parseUsgsReadings(features, LEVEL_SERIES);
   }
 
-  return { fetchLevelReadings };
+  return { hourlyRequestLimit: config.USGS_API_KEY ? 1000 : 50, fetchLevelReadings };
 }
