@@ -9,12 +9,14 @@ export const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 export const test = baseTest.extend({
   /** Starts a real server for this test and points the app at it. Both clocks start at `time`. */
-  startServer: async ({ page }, provide) => {
+  startServer: async ({ page }, provide, { project }) => {
     const backends = [];
     await provide(
       async ({ scenario = "normal", time = SATURDAY_MORNING, changes = null, ...options } = {}) => {
         const backend = await startBackend({ scenario, time, ...options });
         backends.push(backend);
+        // Screenshots show history, which most flows do not need.
+        if (project.name === "screens") await backend.waitForBackfill();
         if (changes) await backend.updateScenario(changes);
         await page.clock.install({ time });
         await page.addInitScript(

@@ -1,3 +1,4 @@
+import { setTimeout } from "node:timers/promises";
 import { runInTransaction } from "../database/transaction.ts";
 import { describeError } from "../errors.ts";
 import type { JobContext } from "../jobs/context.ts";
@@ -23,6 +24,8 @@ import {
   type BackfillWindow,
 } from "./backfillSchedule.ts";
 
+/** Lets the polls that start at the same moment go first, since Today waits for those. */
+const START_DELAY_MS = 500;
 const FAILURE_BACKOFF_MS = 15 * MINUTE_MS;
 /** A fetch is up to three requests with its retries, and the polls need the rest of the limit. */
 const USGS_REQUESTS_RESERVED_PER_FETCH = 5;
@@ -71,6 +74,7 @@ async function backfillSource<S extends Series>(context: JobContext, source: Bac
 /** Fetches every window of the last five years that is due, from both agencies concurrently. */
 export async function backfillHistory(context: JobContext): Promise<void> {
   const { usgs, usace } = context.agencies;
+  await setTimeout(START_DELAY_MS, undefined, { signal: context.signal });
   await deleteExpiredAttempts(context.pool, Date.now());
   const backfills = [
     backfillSource(context, {

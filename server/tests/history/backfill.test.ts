@@ -7,6 +7,8 @@ import { startAgencyMock } from "../support/agency.ts";
 import { setClock } from "../support/clock.ts";
 import { createTestDatabase, silentLogger } from "../support/database.ts";
 
+vi.mock("node:timers/promises", () => ({ setTimeout: () => Promise.resolve() }));
+
 const START_MS = Date.parse("2027-05-15T14:41:00Z");
 
 let context;
