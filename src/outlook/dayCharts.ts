@@ -1,33 +1,27 @@
 import type { ChartData } from "@/charts/types";
-import type { DayPlan } from "@/outlook/dayPlan";
 import type { Outlook } from "@/outlook/outlook";
 import type { ScoreSubject } from "@/scoring/activities";
-import { MIN_GOOD_SCORE } from "@/scoring/rating";
+import { getRating, MIN_GOOD_SCORE } from "@/scoring/rating";
 import { MAX_SCORE } from "@/scoring/scores";
 import { getSunTimes } from "@/time/daylight";
 import { formatHour } from "@/time/format";
 import { getLakeDayStartMs, getLakeHour } from "@/time/lakeTime";
-import { HOUR_MS, listHourlyTimes } from "@/time/units";
+import { listHourlyTimes } from "@/time/units";
 
 export const CHART_COLORS = {
   score: "textPrimary",
   wind: "primary",
   gust: "outflow",
   night: "screenBackground",
-  window: "goodBackground",
-  hazard: "poorBackground",
 } as const;
 
 /** The score chart and the wind chart, over the hours from the day's start, or now, to midnight. */
-export function buildDayCharts(outlook: Outlook, plan: DayPlan, subject: ScoreSubject) {
-  const startMs = Math.max(getLakeDayStartMs(plan.dayIndex), outlook.currentHourMs);
-  const endMs = getLakeDayStartMs(plan.dayIndex + 1);
-  const { sunriseMs, sunsetMs } = getSunTimes(plan.dayIndex);
+export function buildDayCharts(outlook: Outlook, dayIndex: number, subject: ScoreSubject) {
+  const startMs = Math.max(getLakeDayStartMs(dayIndex), outlook.currentHourMs);
+  const endMs = getLakeDayStartMs(dayIndex + 1);
+  const { sunriseMs, sunsetMs } = getSunTimes(dayIndex);
   const timesMs = listHourlyTimes(startMs, endMs);
   const hours = timesMs.map((timeMs) => outlook.hoursByStartMs.get(timeMs));
-  const hazardSpans = timesMs
-    .filter((_timeMs, hourIndex) => hours[hourIndex]?.hazards.length)
-    .map((timeMs) => ({ startMs: timeMs, endMs: timeMs + HOUR_MS, color: CHART_COLORS.hazard }));
   const tickIntervalHours = timesMs.length > 15 ? 6 : 3;
 
   const timeAxis = {
@@ -38,8 +32,6 @@ export function buildDayCharts(outlook: Outlook, plan: DayPlan, subject: ScoreSu
       .filter((timeMs) => getLakeHour(timeMs) % tickIntervalHours === 0)
       .map((timeMs) => ({ timeMs, label: formatHour(timeMs) })),
     shadedSpans: [
-      ...hazardSpans,
-      ...(plan.window ? [{ ...plan.window, color: CHART_COLORS.window }] : []),
       { startMs, endMs: sunriseMs, color: CHART_COLORS.night },
       { startMs: sunsetMs, endMs, color: CHART_COLORS.night },
     ],
@@ -52,6 +44,12 @@ export function buildDayCharts(outlook: Outlook, plan: DayPlan, subject: ScoreSu
       {
         values: hours.map((hour) => hour?.scores[subject].value ?? null),
         color: CHART_COLORS.score,
+        pointColors: hours.map((hour) =>
+          hour
+            ? (`${getRating(hour.scores[subject].value, hour.hazards).tone}Fill` as const)
+            : "border",
+        ),
+        hasAreaFill: true,
       },
     ],
   };

@@ -26,10 +26,14 @@ export type DayPlan = {
 
 const getDurationMs = ({ startMs, endMs }: TimeRange) => endMs - startMs;
 
+export function isWindowCandidate(run: Run): boolean {
+  return run.cause === null && getDurationMs(run) >= MIN_WINDOW_DURATION_MS;
+}
+
 /** The longest qualifying run. The earliest wins a tie. */
 function findBestWindow(runs: Run[]): TimeRange | undefined {
-  const candidates = runs.filter(({ cause }) => cause === null);
-  const durationMs = Math.max(MIN_WINDOW_DURATION_MS, ...candidates.map(getDurationMs));
+  const candidates = runs.filter(isWindowCandidate);
+  const durationMs = Math.max(...candidates.map(getDurationMs));
   return candidates.find((run) => getDurationMs(run) === durationMs);
 }
 

@@ -2,7 +2,7 @@ import { formatCompassPoint, formatTemperature } from "@/format";
 import type { Slot } from "@/outlook/daylightSlots";
 import type { Outlook } from "@/outlook/outlook";
 import type { ScoreSubject } from "@/scoring/activities";
-import type { ScoredAssessment, Weather } from "@/scoring/assessment";
+import type { ScoredAssessment } from "@/scoring/assessment";
 import { getRating } from "@/scoring/rating";
 import { formatHour, formatTimestamp } from "@/time/format";
 

@@ -1,4 +1,10 @@
-import { findNextPlanWithWindow, planDay, type DayPlan } from "@/outlook/dayPlan";
+import { listRuns } from "@/outlook/daylightSlots";
+import {
+  findNextPlanWithWindow,
+  isWindowCandidate,
+  planDay,
+  type DayPlan,
+} from "@/outlook/dayPlan";
 import type { Outlook } from "@/outlook/outlook";
 import { CAUSE_LABELS, isWindowAllDay } from "@/outlook/planText";
 import { getDaylightDayIndex, getNextSunEvent } from "@/time/daylight";
@@ -7,7 +13,9 @@ import { getLakeHour } from "@/time/lakeTime";
 
 const DARK_HEADLINE = "It’s dark on the lake";
 
-function getWindowHeadline({ daylight }: DayPlan, startMs: number, day: string): string {
+/** Says when the day first turns Good, which can be before its best window. */
+function getHeadline({ daylight, slots }: DayPlan, day: string): string {
+  const { startMs } = listRuns(slots, "overall").find(isWindowCandidate) ?? daylight;
   if (startMs === daylight.startMs) return "Good once the sun is up";
   const determiner = day === "today" ? "this" : day;
   const startHour = getLakeHour(startMs);
@@ -35,7 +43,7 @@ export function getNightAdvice(outlook: Outlook): { headline: string; reason: st
   const hours = `from ${formatHour(startMs)} to ${formatHour(endMs)}`;
   const reason = isWindowAllDay(plan) ? "Looks good all day" : `Best ${hours}`;
   return {
-    headline: getWindowHeadline(plan, startMs, day),
+    headline: getHeadline(plan, day),
     reason: day === "today" ? reason : `${reason} ${day}`,
   };
 }

@@ -50,7 +50,7 @@ export function describeNextWindow(outlook: Outlook, firstDayIndex: number, subj
 }
 
 /** The scores, wind and temperature in the best window, or over the daylight when there is none. */
-export function describePlanWeather({ window, daylight, slots }: DayPlan, subject: ScoreSubject) {
+export function listPlanDetails({ window, daylight, slots }: DayPlan, subject: ScoreSubject) {
   const { startMs, endMs } = window ?? daylight;
   const hours = slots
     .filter((slot) => slot.startMs >= startMs && slot.startMs < endMs)
@@ -63,5 +63,5 @@ export function describePlanWeather({ window, daylight, slots }: DayPlan, subjec
     windMph && `wind ${formatValueRange(windMph)} mph`,
     tempF && `${formatValueRange(tempF)}°`,
   ];
-  return details.filter(Boolean).join(" · ");
+  return details.filter((detail) => detail !== null);
 }

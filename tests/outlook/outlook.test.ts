@@ -1,5 +1,4 @@
 import { buildDayCharts } from "@/outlook/dayCharts";
-import { planDay } from "@/outlook/dayPlan";
 import { summarizeDay } from "@/outlook/daySummary";
 import { listStripItems } from "@/outlook/hourlyStrip";
 import { getOutlook } from "@/outlook/outlook";
@@ -16,8 +15,7 @@ const listStripLabels = (outlook) =>
     (item) => item.name ?? (item.isForecast ? formatHour(item.timeMs) : "now"),
   );
 
-const buildCharts = (outlook, date) =>
-  buildDayCharts(outlook, planDay(outlook, getDayIndex(date), "overall"), "overall");
+const buildCharts = (outlook, date) => buildDayCharts(outlook, getDayIndex(date), "overall");
 
 test("the same weather scores the same, observed or forecast", () => {
   const weather = { windMph: 21, gustMph: 33, waveFt: 1.15, tempF: 48, precipPct: 60 };
@@ -142,10 +140,7 @@ describe("a day's charts", () => {
   });
 
   test("shade the night before sunrise and after sunset", () => {
-    const { shadedSpans } = buildCharts(
-      buildOutlook(() => WINDY),
-      TOMORROW,
-    ).scoreChart;
+    const { shadedSpans } = buildCharts(buildOutlook(), TOMORROW).scoreChart;
     expect(shadedSpans.map(({ startMs, endMs }) => [startMs, endMs].map(formatHour))).toEqual([
       ["12 AM", "6:34 AM"],
       ["8:19 PM", "12 AM"],

@@ -72,6 +72,7 @@ describe("at night", () => {
   test.each([
     ["Good once the sun is up", "Best from 7 AM to 1 PM", getFrontWeather],
     ["Good once the sun is up", "Looks good all day", undefined],
+    ["Good once the sun is up", "Best from 5 PM to 8 PM", (hour) => hour < 17 && BREEZY],
     ["Good later this morning", "Best from 10 AM to 8 PM", (hour) => hour < 10 && WINDY],
     ["Good this afternoon", "Best from 2 PM to 8 PM", (hour) => hour < 14 && WINDY],
     [

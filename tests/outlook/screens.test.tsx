@@ -79,6 +79,13 @@ describe("Score Detail", () => {
     expect(screen.getByText("25 mph, over every limit")).toBeOnTheScreen();
   });
 
+  test("marks a present score whose wind is forecast", async () => {
+    serveForecast(undefined, { isWindForecast: true });
+    await openApp({ url: "/score" });
+
+    expect(await screen.findByText("Based on forecast wind")).toBeOnTheScreen();
+  });
+
   test("keeps the hour when the activity changes", async () => {
     serveForecast(getFrontWeather);
     await openApp({ url: "/score?hour=2027-05-15T18:00:00.000Z" });

@@ -8,7 +8,7 @@ import type { DayPlan } from "@/outlook/dayPlan";
 import type { DaySummary } from "@/outlook/daySummary";
 import { formatIssueTime } from "@/outlook/hourText";
 import type { Outlook } from "@/outlook/outlook";
-import { describePlanWeather, formatPlan, formatWindowTitle } from "@/outlook/planText";
+import { formatPlan, formatWindowTitle, listPlanDetails } from "@/outlook/planText";
 import { SUBJECT_SYMBOLS, type ScoreSubject } from "@/scoring/activities";
 import { formatHour } from "@/time/format";
 import { Card } from "@/ui/Card";
@@ -44,7 +44,13 @@ export function BestWindowCard({ outlook, plan, summary, subject, onChangeDate }
             <Text variant="sheetTitle">{formatTemperature(summary.highF)}</Text>
           )}
         </Row>
-        <Text color="textSecondary">{describePlanWeather(plan, subject)}</Text>
+        <Row accessible gap="xs" wrap>
+          {listPlanDetails(plan, subject).map((detail, index, details) => (
+            <Text key={detail} color="textSecondary">
+              {index < details.length - 1 ? `${detail} ·` : detail}
+            </Text>
+          ))}
+        </Row>
       </View>
       <View aria-hidden style={styles.strip}>
         <DaylightStrip plan={plan} subject={subject} height={14} />

@@ -1,10 +1,9 @@
 import { useMemo, useState } from "react";
 import { TimeSeriesChart } from "@/charts/components/TimeSeriesChart";
 import { ScoreReadout, WindReadout } from "@/outlook/components/ChartReadouts";
-import { Legend } from "@/outlook/components/Legend";
+import { Legend, LOWER_BAND_ITEMS, type LegendItem } from "@/outlook/components/Legend";
 import { OUTLOOK_SYMBOLS } from "@/outlook/components/symbols";
 import { buildDayCharts, CHART_COLORS } from "@/outlook/dayCharts";
-import type { DayPlan } from "@/outlook/dayPlan";
 import { describeSlot, formatSlotWeather } from "@/outlook/hourText";
 import type { Outlook } from "@/outlook/outlook";
 import { SUBJECT_LABELS, type ScoreSubject } from "@/scoring/activities";
@@ -16,28 +15,25 @@ import { Text } from "@/ui/Text";
 
 const CHART_HEIGHT = 140;
 
-const LEGEND_ITEMS = [
-  { label: "Best time", color: CHART_COLORS.window },
-  { label: "Unsafe", color: CHART_COLORS.hazard },
+const LEGEND_ITEMS: LegendItem[] = [
+  { label: "Good", color: "goodFill" },
+  ...LOWER_BAND_ITEMS,
   { label: "Night", color: CHART_COLORS.night },
 ];
 
-type Props = { outlook: Outlook; plan: DayPlan; subject: ScoreSubject };
+type Props = { outlook: Outlook; dayIndex: number; subject: ScoreSubject };
 
 /** Two charts with one cursor. The readouts give the hour under it, or else the daylight's range. */
-export function DayChartCard({ outlook, plan, subject }: Props) {
+export function DayChartCard({ outlook, dayIndex, subject }: Props) {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { slots, scoreChart, windChart } = useMemo(
-    () => buildDayCharts(outlook, plan, subject),
-    [outlook, plan, subject],
+    () => buildDayCharts(outlook, dayIndex, subject),
+    [outlook, dayIndex, subject],
   );
   const selectedSlot = selectedIndex === null ? undefined : slots[selectedIndex];
   const readoutHours = (
     selectedSlot ? [selectedSlot] : slots.filter(({ hour }) => !hour?.isNight)
   ).flatMap(({ hour }) => hour ?? []);
-  const legendItems = LEGEND_ITEMS.filter((item) =>
-    scoreChart.shadedSpans?.some(({ color }) => color === item.color),
-  );
 
   function describePoint(index: number) {
     const slot = slots[index];
@@ -55,7 +51,6 @@ export function DayChartCard({ outlook, plan, subject }: Props) {
       <CardHeader
         symbol={OUTLOOK_SYMBOLS.chart}
         title={selectedSlot ? `${formatHour(selectedSlot.startMs)} forecast` : "Hourly forecast"}
-        detail={selectedSlot ? undefined : "Drag for details"}
       />
       <ScoreReadout hours={readoutHours} subject={subject} isSelection={Boolean(selectedSlot)} />
       <TimeSeriesChart
@@ -63,11 +58,9 @@ export function DayChartCard({ outlook, plan, subject }: Props) {
         data={scoreChart}
         accessibilityLabel={`${SUBJECT_LABELS[subject]} score forecast by hour`}
       />
-      {selectedSlot ? (
-        <Text variant="captionStrong">{formatSlotWeather(selectedSlot)}</Text>
-      ) : (
-        <Legend items={legendItems} />
-      )}
+      <Text variant="caption" color={selectedSlot ? "textPrimary" : "textSecondary"}>
+        {selectedSlot ? formatSlotWeather(selectedSlot) : "Drag across a chart for each hour"}
+      </Text>
       <Divider />
       <WindReadout hours={readoutHours} isSelection={Boolean(selectedSlot)} />
       <TimeSeriesChart
@@ -75,6 +68,7 @@ export function DayChartCard({ outlook, plan, subject }: Props) {
         data={windChart}
         accessibilityLabel="Wind and gust forecast by hour"
       />
+      <Legend items={LEGEND_ITEMS} />
     </Card>
   );
 }

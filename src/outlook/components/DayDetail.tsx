@@ -83,7 +83,7 @@ function DayCards({
         subject={subject}
         onChangeDate={onChangeDate}
       />
-      <DayChartCard key={dayIndex} outlook={outlook} plan={plan} subject={subject} />
+      <DayChartCard key={dayIndex} outlook={outlook} dayIndex={dayIndex} subject={subject} />
       <DayFacts summary={summary} dayIndex={dayIndex} />
     </>
   );

@@ -47,11 +47,15 @@ export function DayFacts({ summary, dayIndex }: { summary: DaySummary; dayIndex:
 type FactCardProps = { symbol: SymbolName; title: string; value: string; detail: string };
 
 function FactCard({ symbol, title, value, detail }: FactCardProps) {
+  const [figure, unit] = value.split(" ");
   return (
     <Card style={styles.card}>
       <CardHeader symbol={symbol} title={title} />
       <View accessible>
-        <Text variant="title">{value}</Text>
+        <Text variant="title">
+          {figure}
+          {unit && <Text variant="headline"> {unit}</Text>}
+        </Text>
         <Text color="textSecondary">{detail}</Text>
       </View>
     </Card>

@@ -5,6 +5,11 @@ import { useColors, type ColorName } from "@/ui/theme";
 
 export type LegendItem = { label: string; color: ColorName; opacity?: number };
 
+export const LOWER_BAND_ITEMS: LegendItem[] = [
+  { label: "Fair", color: "fairFill" },
+  { label: "Poor or unsafe", color: "poorFill" },
+];
+
 /** Names the fill colors of a graphic whose spoken summary already gives its meaning. */
 export function Legend({ items }: { items: LegendItem[] }) {
   const colors = useColors();

@@ -1,3 +1,4 @@
+import { useIsOnline } from "@/api/network";
 import { useConditions } from "@/conditions/hooks/useConditions";
 import { OUTLOOK_SYMBOLS } from "@/outlook/components/symbols";
 import { Card } from "@/ui/Card";
@@ -5,17 +6,23 @@ import { EmptyState } from "@/ui/EmptyState";
 import { SYMBOLS } from "@/ui/symbols";
 
 export function NoForecastCard() {
-  const { refetch } = useConditions();
+  const { refetch, isFetching } = useConditions();
+  const isOnline = useIsOnline();
   return (
     <Card>
       <EmptyState
         symbol={OUTLOOK_SYMBOLS.calendar}
         title="No forecast right now"
-        message="The best times to go appear once a National Weather Service forecast arrives."
+        message={
+          isOnline
+            ? "The best times to go appear once a National Weather Service forecast arrives."
+            : "You’re offline. Connect to see the best times to go."
+        }
         action={{
           label: "Get the forecast",
           symbol: SYMBOLS.retry,
           variant: "secondary",
+          isBusy: isFetching,
           onPress: () => void refetch(),
         }}
       />

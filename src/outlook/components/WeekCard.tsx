@@ -1,7 +1,7 @@
 import { Fragment } from "react";
 import { View } from "react-native";
 import { DIMMED_OPACITY } from "@/outlook/components/DaylightStrip";
-import { Legend, type LegendItem } from "@/outlook/components/Legend";
+import { Legend, LOWER_BAND_ITEMS, type LegendItem } from "@/outlook/components/Legend";
 import { OldForecastNote } from "@/outlook/components/OldForecastNote";
 import { OUTLOOK_SYMBOLS } from "@/outlook/components/symbols";
 import { WeekRow } from "@/outlook/components/WeekRow";
@@ -14,8 +14,7 @@ import { Divider } from "@/ui/Divider";
 const LEGEND_ITEMS: LegendItem[] = [
   { label: "Best", color: "goodFill" },
   { label: "Good", color: "goodFill", opacity: DIMMED_OPACITY },
-  { label: "Fair", color: "fairFill" },
-  { label: "Poor or unsafe", color: "poorFill" },
+  ...LOWER_BAND_ITEMS,
 ];
 
 export function WeekCard({ outlook, dayIndexes }: { outlook: Outlook; dayIndexes: number[] }) {

@@ -10,7 +10,6 @@ import { getRating } from "@/scoring/rating";
 import { MAX_SCORE } from "@/scoring/scores";
 import { getDaylightDayIndex } from "@/time/daylight";
 import { formatHour, formatRelativeDay } from "@/time/format";
-import { floorTime, HOUR_MS } from "@/time/units";
 import { Badge } from "@/ui/Badge";
 import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
@@ -29,7 +28,7 @@ export function ScoreSummaryCard({ subject, assessment, outlook }: Props) {
   const rating = getRating(score.value, hazards);
   return (
     <Card>
-      {isForecast && <ForecastHeading timeMs={timeMs} nowMs={outlook.present.timeMs} />}
+      {isForecast && <ForecastHeading assessment={assessment} outlook={outlook} />}
       <Row justify="space-between" wrap>
         <Measurement value={String(score.value)} unit={`of ${MAX_SCORE}`} variant="hero" />
         <Badge {...rating} />
@@ -51,13 +50,16 @@ export function ScoreSummaryCard({ subject, assessment, outlook }: Props) {
   );
 }
 
-function ForecastHeading({ timeMs, nowMs }: { timeMs: number; nowMs: number }) {
+function ForecastHeading({ assessment, outlook: { present } }: Omit<Props, "subject">) {
+  const { timeMs } = assessment;
   const backgroundColor = useColors().primaryBackground;
   return (
     <Row style={[styles.forecastHeading, { backgroundColor }]}>
       <Icon symbol={SYMBOLS.clock} size={18} color="primary" />
       <Text variant="label" color="primary" role="heading" style={styles.forecastTitle}>
-        Forecast for {formatHour(floorTime(timeMs, HOUR_MS))} {formatRelativeDay(timeMs, nowMs)}
+        {assessment === present
+          ? "Based on forecast wind"
+          : `Forecast for ${formatHour(timeMs)} ${formatRelativeDay(timeMs, present.timeMs)}`}
       </Text>
     </Row>
   );
