@@ -11,7 +11,10 @@ function createProject(platform, testMatch) {
     roots: ["<rootDir>/src", "<rootDir>/tests"],
     testMatch,
     resolver: "react-native-reanimated/jest/resolver",
-    setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
+    setupFilesAfterEnv: [
+      "<rootDir>/tests/support/setup.ts",
+      "<rootDir>/tests/support/hideUnfocusedTabs.tsx",
+    ],
     transform: { "\\.mjs$": preset.transform[SOURCE_PATTERN] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES}|`),
