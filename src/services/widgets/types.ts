@@ -1,1 +1,6 @@
-export type WidgetPublisher = object;
+import type { WidgetTimeline } from "@/widgets/timeline";
+
+export type WidgetPublisher = {
+  /** Replaces what the home screen widgets show and what the voice shortcut says. */
+  publish: (timeline: WidgetTimeline) => Promise<void>;
+};
