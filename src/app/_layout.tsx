@@ -4,6 +4,8 @@ import { RootStack } from "@/navigation/RootStack";
 import { useServices } from "@/services/context";
 import { AppTheme } from "@/ui/AppTheme";
 
+export { ErrorScreen as ErrorBoundary } from "@/navigation/ErrorScreen";
+
 // A deep link to a sheet opens it above the tabs.
 export const unstable_settings = { anchor: "(tabs)" };
 

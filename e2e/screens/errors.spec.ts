@@ -1,0 +1,33 @@
+import { expect, test } from "../support/fixtures";
+
+test("Errors: a bad deep link", async ({ page, startServer, captureState }) => {
+  await startServer();
+  await page.goto("/no/such/screen");
+  await expect(page.getByRole("heading", { name: "That link doesn’t work" })).toBeVisible();
+  await captureState("not-found");
+
+  await page.getByRole("button", { name: "Go to Today" }).click();
+  await expect(page.getByRole("button", { name: /Lake day score/ })).toBeVisible();
+});
+
+test("Errors: a screen that throws", async ({ page, startServer, captureState }) => {
+  await startServer();
+  await page.goto("/");
+  const dial = page.getByRole("button", { name: /Lake day score/ });
+  await expect(dial).toBeVisible();
+  // Score Detail parses observation times while it renders.
+  const parseDate = await page.evaluateHandle(() => {
+    const original = Date.parse;
+    Date.parse = () => {
+      throw new Error("Injected rendering error");
+    };
+    return original;
+  });
+  await dial.click();
+  await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
+  await page.evaluate((original) => void (Date.parse = original), parseDate);
+  await captureState("error-boundary");
+
+  await page.getByRole("button", { name: "Go to Today" }).click();
+  await expect(dial).toBeVisible();
+});
