@@ -21,9 +21,23 @@ export const previewHeaderOptions: Services["headerOptions"] = {
   ),
 };
 
+/** The stack makes the screen under a sheet inert. This ref callback reverses that. */
+function enableUnderlyingScreen(marker: HTMLElement | null) {
+  const sheetScreen = marker?.closest("[inert] + div");
+  sheetScreen?.previousElementSibling?.removeAttribute("inert");
+}
+
 /** A browser shows a formSheet as a full page, so the preview positions a transparent modal. */
 export const getPreviewSheetOptions: Services["getSheetOptions"] = (colors, isModal) => ({
   presentation: "transparentModal",
+  // The header is an empty element by which preview.css finds the sheet.
+  headerShown: true,
+  header: () =>
+    isModal ? (
+      <div data-sheet="modal" />
+    ) : (
+      <div data-sheet="non-modal" ref={enableUnderlyingScreen} />
+    ),
   contentStyle: [
     styles.sheet,
     {
