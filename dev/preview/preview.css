@@ -8,6 +8,11 @@ body {
   overflow: hidden;
 }
 
+/* In a browser, Gesture Handler sets touch-action: none inline, which stops scrolling over a chart. */
+#root [role="slider"] {
+  touch-action: pan-y !important;
+}
+
 /* Symbols set their font inline, which takes precedence. */
 #root :is(div[dir], h1, input, textarea, svg text) {
   font-family: Inter, system-ui, sans-serif;
