@@ -49,7 +49,7 @@ function buildSeriesGeometry(
   { values, ...style }: ChartSeries,
   xs: readonly number[],
   getY: (value: number) => number,
-  bottomY: number,
+  baselineY: number,
 ) {
   const ys = values.map((value) => (value === null ? null : roundCoordinate(getY(value))));
   let linePath = "";
@@ -63,7 +63,7 @@ function buildSeriesGeometry(
     } else {
       const runPath = buildLinePath(run);
       linePath += runPath;
-      areaPath += `${runPath}V${bottomY}H${startX}Z`;
+      areaPath += `${runPath}V${baselineY}H${startX}Z`;
     }
   }
   return { ...style, xs, ys, linePath, areaPath, isolatedPointsPath };
@@ -75,6 +75,8 @@ export function buildChartGeometry(data: ChartData, { width, height }: Size) {
   const timeScale = scaleLinear([timesMs[0] ?? 0, timesMs.at(-1) ?? 0], [0, width]);
   const valueScale = scaleLinear(getValueDomain(data), [height, TOP_INSET]);
   const xs = timesMs.map((timeMs) => roundCoordinate(timeScale(timeMs)));
-  const series = data.series.map((entry) => buildSeriesGeometry(entry, xs, valueScale, height));
+  // An area reaches down to 0, or to the bottom when 0 is below the domain.
+  const baselineY = Math.min(height, roundCoordinate(valueScale(0)));
+  const series = data.series.map((entry) => buildSeriesGeometry(entry, xs, valueScale, baselineY));
   return { width, height, timeScale, valueScale, xs, series };
 }

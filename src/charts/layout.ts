@@ -5,7 +5,6 @@ import type { ChartData, Size, TimeTick } from "@/charts/types";
 /** Labels inside a chart grow less than other text, so that the plot keeps its room. */
 export const MAX_LABEL_SCALE = 1.3;
 
-const CHARACTER_SIZE = { width: 8, height: 18 };
 const LABEL_MARGIN = 6;
 const VALUE_LABEL_LENGTH = 5;
 const VALUE_TICK_COUNT = 4;
@@ -13,6 +12,12 @@ const REFERENCE_LABEL_POSITION_COUNT = 8;
 
 export type ChartLabel = { text: string; frame: Size & { left: number; top: number } };
 export type ChartLayout = ReturnType<typeof buildChartLayout>;
+
+/** An upper estimate of the size of one character of a label. */
+export function getCharacterSize(fontScale: number): Size {
+  const labelScale = Math.min(fontScale, MAX_LABEL_SCALE);
+  return { width: 8 * labelScale, height: 18 * labelScale };
+}
 
 function layOutValueTicks(data: ChartData, geometry: ChartGeometry, character: Size) {
   const { formatValueTick = String } = data;
@@ -61,21 +66,22 @@ function countCoveredSegments({ xs, series }: ChartGeometry, frame: ChartLabel["
 }
 
 /** Positions the label along the line, above or below it, where it covers the least data. */
-function layOutReferenceLine(
+export function layOutReferenceLine(
   { value, label: text }: NonNullable<ChartData["referenceLine"]>,
   geometry: ChartGeometry,
   character: Size,
 ) {
   const y = geometry.valueScale(value);
   const size = { width: (text.length + 1) * character.width, height: character.height };
-  const stepX = (geometry.width - size.width) / REFERENCE_LABEL_POSITION_COUNT;
+  const maxLeft = geometry.width - size.width;
+  const stepX = maxLeft / REFERENCE_LABEL_POSITION_COUNT;
   const tops = [y - size.height - 2, y + 2].filter(
     (top) => top >= 0 && top + size.height <= geometry.height,
   );
   let best = { frame: { left: 0, top: 0, ...size }, segmentCount: Infinity };
   for (const top of tops) {
     for (let index = 0; index < REFERENCE_LABEL_POSITION_COUNT && best.segmentCount > 0; index++) {
-      const frame = { left: (index + 0.5) * stepX, top, ...size };
+      const frame = { left: maxLeft - index * stepX, top, ...size };
       const segmentCount = countCoveredSegments(geometry, frame);
       if (segmentCount < best.segmentCount) best = { frame, segmentCount };
     }
@@ -93,11 +99,7 @@ function layOutShadedSpans({ shadedSpans = [] }: ChartData, { timeScale }: Chart
 
 /** Lays out a chart of the given size: the plot, values to its right and times below it. */
 export function buildChartLayout(data: ChartData, size: Size, fontScale: number) {
-  const labelScale = Math.min(fontScale, MAX_LABEL_SCALE);
-  const character = {
-    width: CHARACTER_SIZE.width * labelScale,
-    height: CHARACTER_SIZE.height * labelScale,
-  };
+  const character = getCharacterSize(fontScale);
   const geometry = buildChartGeometry(data, {
     width: size.width - VALUE_LABEL_LENGTH * character.width - LABEL_MARGIN,
     height: size.height - character.height - LABEL_MARGIN,

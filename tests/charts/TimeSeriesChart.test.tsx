@@ -5,6 +5,7 @@ import { useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 import { TimeSeriesChart } from "@/charts/components/TimeSeriesChart";
+import { startChartDrag } from "./startChartDrag";
 
 jest.mock("expo-haptics");
 
@@ -32,40 +33,36 @@ async function renderChart(pointCount) {
   await fireEvent(getChart(), "layout", { nativeEvent: { layout: { width: 346 } } });
 }
 
-async function startDrag(x) {
-  const drag = createGestureController("chart-drag");
-  await act(() => drag.begin({ x }));
-  await act(() => drag.activate({ x }));
-  return drag;
-}
-
 async function performActions(...actionNames) {
   for (const actionName of actionNames) {
     await fireEvent(getChart(), "accessibilityAction", { nativeEvent: { actionName } });
   }
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
 
 test("selects the point nearest to the finger", async () => {
   await renderChart(4);
-  const drag = await startDrag(10);
-  await act(() => drag.update({ x: 160 }));
+  const drag = await startChartDrag(10);
+  await drag.moveTo(160);
 
   expect(getChart()).toHaveAccessibilityValue({ text: "Point 2" });
 });
 
 test("selects the last point when the finger is beyond the plot", async () => {
   await renderChart(4);
-  await startDrag(340);
+  await startChartDrag(340);
 
   expect(getChart()).toHaveAccessibilityValue({ text: "Point 3" });
 });
 
 test("clears the selection on release", async () => {
   await renderChart(4);
-  const drag = await startDrag(100);
-  await act(() => drag.end());
+  const drag = await startChartDrag(100);
+  await drag.release();
 
   expect(getChart()).toHaveAccessibilityValue({ text: "No point selected" });
 });
@@ -77,6 +74,7 @@ test("plays one haptic per 8 pt when the points are dense", async () => {
     drag.begin({ x: 0 });
     drag.activate({ x: 0 });
     for (let x = 1; x <= 20; x++) drag.update({ x });
+    jest.runAllTicks();
   });
 
   expect(selectionAsync).toHaveBeenCalledTimes(3);

@@ -21,6 +21,12 @@ describe("paths", () => {
     );
   });
 
+  test("fills the area of a negative value up to 0", () => {
+    const layout = buildLayout([-50, -50], { valueDomain: [-100, 100] });
+
+    expect(layout.geometry.series[0].areaPath).toBe("M0,87L300,87V62H0Z");
+  });
+
   test("draws a point between two gaps as a dot", () => {
     expect(buildSeries([null, 50, null, null])).toMatchObject({
       linePath: "",

@@ -1,5 +1,11 @@
-import { Screen } from "@/ui/Screen";
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
+import { HistoryScreen } from "@/history/components/HistoryScreen";
 
+/** The tab navigator mounts every tab at launch, so the screen waits for its first focus. */
 export default function HistoryRoute() {
-  return <Screen title="History">{null}</Screen>;
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  return hasBeenFocused ? <HistoryScreen /> : null;
 }

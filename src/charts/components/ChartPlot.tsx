@@ -1,28 +1,11 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Line, Rect } from "react-native-svg";
+import { PlotLabel } from "@/charts/components/PlotLabel";
 import { ReferenceLine } from "@/charts/components/ReferenceLine";
 import { SeriesPaths } from "@/charts/components/SeriesPaths";
-import { MAX_LABEL_SCALE, type ChartLabel, type ChartLayout } from "@/charts/layout";
-import { Text } from "@/ui/Text";
-import { useColors, type ColorName } from "@/ui/theme";
-
-type LabelProps = { label: ChartLabel; align?: "left" | "center"; color?: ColorName };
-
-function Label({ label, align = "center", color = "textSecondary" }: LabelProps) {
-  return (
-    <Text
-      variant="caption"
-      color={color}
-      align={align}
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_LABEL_SCALE}
-      style={[styles.label, label.frame]}
-    >
-      {label.text}
-    </Text>
-  );
-}
+import type { ChartLayout } from "@/charts/layout";
+import { useColors } from "@/ui/theme";
 
 /** Everything in a chart that does not change while it is scrubbed. */
 export const ChartPlot = memo(function ChartPlot({ layout }: { layout: ChartLayout }) {
@@ -43,17 +26,16 @@ export const ChartPlot = memo(function ChartPlot({ layout }: { layout: ChartLayo
         ))}
       </Svg>
       {valueTicks.map((tick) => (
-        <Label key={tick.y} label={tick} align="left" />
+        <PlotLabel key={tick.y} label={tick} align="left" />
       ))}
       {timeLabels.map((label) => (
-        <Label key={label.frame.left} label={label} />
+        <PlotLabel key={label.frame.left} label={label} />
       ))}
-      {referenceLine && <Label label={referenceLine} color="textPrimary" />}
+      {referenceLine && <PlotLabel label={referenceLine} color="textPrimary" />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   plot: { position: "absolute", pointerEvents: "none" },
-  label: { position: "absolute" },
 });

@@ -51,7 +51,7 @@ export function TimeSeriesChart(props: Props) {
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         accessibilityRole="adjustable"

@@ -2,6 +2,7 @@ import type { Conditions } from "@/api/generated";
 import { formatObservedAt } from "@/conditions/freshness";
 import { describeLevelChange, getLevelCaution, LEVEL_STATUS_BADGES } from "@/conditions/level";
 import { formatFeet, formatSignedFeet, NOT_REPORTED } from "@/format";
+import { LevelSparkline } from "@/history/components/LevelSparkline";
 import { subtractFeet } from "@/lake";
 import { Badge } from "@/ui/Badge";
 import { Card } from "@/ui/Card";
@@ -32,10 +33,12 @@ export function LevelCard({ conditions, nowMs }: { conditions: Conditions; nowMs
       ) : (
         <Text color="textSecondary">
           <Text variant="label">{formatSignedFeet(differenceFt)} ft</Text> from pool
-          {levelChange24hFt !== null && ` · ${describeLevelChange(levelChange24hFt)} in\u00A024\u00A0h`}
+          {levelChange24hFt !== null &&
+            ` · ${describeLevelChange(levelChange24hFt)} in\u00A024\u00A0h`}
         </Text>
       )}
       {caution !== null && <CautionNote text={caution} />}
+      <LevelSparkline />
     </Card>
   );
 }
