@@ -3,7 +3,7 @@ import { formatTemperature, MISSING_VALUE, NOT_REPORTED } from "@/format";
 import { OUTLOOK_SYMBOLS } from "@/outlook/components/symbols";
 import type { DaySummary } from "@/outlook/daySummary";
 import { getSunTimes } from "@/time/daylight";
-import { formatClockTime, formatHour } from "@/time/format";
+import { formatClockTime, formatHour, preventTimeWrapping } from "@/time/format";
 import { Card } from "@/ui/Card";
 import { CardHeader } from "@/ui/CardHeader";
 import { SYMBOLS, type SymbolName } from "@/ui/symbols";
@@ -56,7 +56,7 @@ function FactCard({ symbol, title, value, detail }: FactCardProps) {
           {figure}
           {unit && <Text variant="headline"> {unit}</Text>}
         </Text>
-        <Text color="textSecondary">{detail}</Text>
+        <Text color="textSecondary">{preventTimeWrapping(detail)}</Text>
       </View>
     </Card>
   );

@@ -68,7 +68,7 @@ export function HourColumn({ hour }: { hour: ScoredAssessment }) {
 
 const styles = StyleSheet.create({
   column: {
-    minWidth: 50,
+    minWidth: 53,
     paddingHorizontal: SPACING.xs,
     alignItems: "center",
     justifyContent: "flex-end",

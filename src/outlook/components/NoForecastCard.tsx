@@ -16,7 +16,7 @@ export function NoForecastCard() {
         message={
           isOnline
             ? "The best times to go appear once a National Weather Service forecast arrives."
-            : "You’re offline. Connect to see the best times to go."
+            : "The best times to go appear once you’re back online."
         }
         action={{
           label: "Get the forecast",
