@@ -11,7 +11,7 @@ import { DAY_MS, floorTime, HOUR_MS } from "@/time/units";
 /** The NWS reissues its grid several times a day. */
 const OLD_FORECAST_AGE_MS = DAY_MS;
 
-export type ScoredHour = ScoredAssessment & Pick<ForecastHour, "skyCoverPct">;
+type ScoredHour = ScoredAssessment & Pick<ForecastHour, "skyCoverPct">;
 type ScoredForecast = ReadonlyMap<number, ScoredHour>;
 
 /** The scored forecast as seen from `present.timeMs`. */
