@@ -8,10 +8,14 @@ import { getValue, type Raster } from "./raster";
 const SPACINGS_M = [2000, 1000, 500, 250];
 /** The distance, in cells, at which the slope around a label is sampled. */
 const SLOPE_RADIUS = 2;
+/** On a steeper slope, a label would cover several contours. */
+const MAX_SLOPE_FT_PER_M = 0.15;
+/** Simplification moves a contour, and a tap on its label must still give about the same depth. */
+const MAX_ERROR_FT = 1;
 
 export type LabelAnchor = { position: Point; elevationFt: number; spacingM: number };
 
-/** The midpoint of every contour segment that is clear of land, gentlest slope first. */
+/** The midpoints of contour segments, gentlest slope first. Beside land the slope is NaN. */
 function listCandidates(layout: GridLayout, elevationsFt: Raster, lines: ContourLine[]) {
   const getElevation = (x: number, y: number) => getValue(elevationsFt, getCellIndex(layout, x, y));
   return lines
@@ -23,21 +27,25 @@ function listCandidates(layout: GridLayout, elevationsFt: Raster, lines: Contour
           longitude: position[0] / MICRODEGREES_PER_DEGREE,
           latitude: position[1] / MICRODEGREES_PER_DEGREE,
         });
-        const slope = Math.hypot(
+        const riseFt = Math.hypot(
           getElevation(x + SLOPE_RADIUS, y) - getElevation(x - SLOPE_RADIUS, y),
           getElevation(x, y + SLOPE_RADIUS) - getElevation(x, y - SLOPE_RADIUS),
         );
-        return { position, elevationFt, x, y, slope };
+        return {
+          position,
+          elevationFt,
+          x,
+          y,
+          slope: riseFt / (2 * SLOPE_RADIUS * layout.cellSizeM),
+        };
       }),
     )
-    .filter(({ slope }) => !Number.isNaN(slope))
+    .filter(({ slope }) => slope <= MAX_SLOPE_FT_PER_M)
+    .filter(({ x, y, elevationFt }) => Math.abs(getElevation(x, y) - elevationFt) <= MAX_ERROR_FT)
     .sort((a, b) => a.slope - b.slope);
 }
 
-/**
- * Selects label anchors in passes of decreasing spacing, so that the map can thin them by zoom.
- * Gentle slopes come first, because a label there touches only its own contour.
- */
+/** Selects label anchors in passes of decreasing spacing, so that the map can thin them by zoom. */
 export function selectLabelAnchors(
   layout: GridLayout,
   elevationsFt: Raster,
