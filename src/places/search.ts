@@ -15,13 +15,13 @@ const AMENITY_SYNONYMS = new Map([
   ["vault_toilet", "bathrooms restrooms toilets"],
 ]);
 
-/** Lowercase words without accents or apostrophes. Any other ASCII punctuation separates words. */
+/** Lowercase words without accents, apostrophes or hyphens. Other punctuation separates words. */
 function splitWords(text: string): string[] {
   return text
     .normalize("NFD")
     .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’ʼ`´]/g, "")
-    .split(/[\s!-/:-@[-_{-~“”–—]+/)
+    .replace(/[\u0300-\u036f'‘’ʼ`´-]/g, "")
+    .split(/[\s.,;:!?&/_()"“”–—]+/)
     .filter(Boolean);
 }
 
