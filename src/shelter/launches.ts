@@ -55,11 +55,11 @@ export function selectLaunches(places: Place[], inputs: LaunchInputs): Launch[] 
     .slice(0, LAUNCH_COUNT);
 }
 
-/** "Sheltered · Multi-lane · Saved" or "Some chop · 0.4 mi of open water upwind" */
+/** "Sheltered · Multi-lane · Saved" or "Some chop · 0.4 mi of open water" */
 export function describeLaunch({ shelter, isSaved, isMultiLane }: Launch): string {
   const details = [
     SHELTER_RATINGS[shelter.rating].label,
-    shelter.rating !== "sheltered" && `${describeFetch(shelter)} upwind`,
+    shelter.rating !== "sheltered" && describeFetch(shelter),
     isMultiLane && getAmenityLabel(MULTI_LANE_AMENITY),
     isSaved && "Saved",
   ];

@@ -50,5 +50,5 @@ export function describeFetch({ rating, fetchMi }: Shelter): string {
 
 /** `location` is a phrase such as "here". */
 export function describeOffshoreCaution(location: string): string {
-  return `Paddlers: the wind blows away from shore ${location}, so coming back is harder than going out.`;
+  return `Paddlers: the wind blows away from shore ${location}. Getting back is harder.`;
 }

@@ -28,8 +28,8 @@ type Props = { conditions: Conditions; assessment: Assessment };
 export function LaunchCard({ conditions, assessment }: Props) {
   // False in the first render, so that Today is committed before the grid is decoded.
   const canLoadGrid = useDeferredValue(true, false);
-  const wind = getShelterWind(conditions, assessment.timeMs);
-  if (!canLoadGrid || !wind || assessment.hazards.length > 0) return null;
+  const wind = getShelterWind(conditions, assessment);
+  if (!canLoadGrid || !wind) return null;
   return <LaunchList conditions={conditions} wind={wind} nowMs={assessment.timeMs} />;
 }
 
@@ -65,7 +65,7 @@ function LaunchList({ conditions: { levelFt, observedAt }, wind, nowMs }: Launch
       </View>
       {caution !== null && <CautionNote text={caution} />}
       <Text variant="caption" color="textSecondary">
-        Estimated from the shoreline. Check that a ramp is open before you go.
+        Estimated from the shoreline. Check for closures.
       </Text>
     </Card>
   );

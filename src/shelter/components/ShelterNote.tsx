@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { useConditions } from "@/conditions/hooks/useConditions";
 import type { Coordinate } from "@/depth/grid";
 import { loadDepthGrid } from "@/depth/loaders";
+import { assessPresent } from "@/scoring/assessment";
 import {
   computeShelter,
   describeFetch,
@@ -15,11 +16,11 @@ import { IconCircle } from "@/ui/IconCircle";
 import { ListRow } from "@/ui/ListRow";
 import { SYMBOLS } from "@/ui/symbols";
 
-/** The wind shelter of a position. It renders nothing in light wind or away from the water. */
+/** The wind shelter of a position. It renders nothing when shelter does not apply. */
 export function ShelterNote(coordinate: Coordinate) {
   const { data: conditions } = useConditions();
   const nowMs = useNow();
-  const wind = conditions && getShelterWind(conditions, nowMs);
+  const wind = conditions && getShelterWind(conditions, assessPresent(conditions, nowMs));
   if (!wind) return null;
 
   const shelter = computeShelter(coordinate, {
