@@ -7,9 +7,15 @@ import type { JobContext } from "../jobs/context.ts";
 import { SEND_TIMEOUT_MS } from "../push/pushGateway.ts";
 import { MINUTE_MS } from "../time.ts";
 import { runWithCheckLock } from "./checkLock.ts";
-import { shouldFire, shouldRearm } from "./firingRules.ts";
+import { evaluateCondition, shouldFire } from "./firingRules.ts";
 import { buildNotification } from "./notification.ts";
-import { findDeliverableRule, listEnabledRules, rearmRules, recordFiring } from "./repository.ts";
+import {
+  findDeliverableRule,
+  listArmedRuleIds,
+  listDistinctConditions,
+  rearmRules,
+  recordFiring,
+} from "./repository.ts";
 
 type CheckContext = Omit<JobContext, "agencies">;
 
@@ -41,18 +47,22 @@ async function checkRules(context: CheckContext, lockClient: Queryable, limits: 
   const level = await loadLevel(pool, nowMs);
   if (!level) return;
 
-  const rules = await listEnabledRules(pool);
-  const clearedRules = rules.filter((rule) => shouldRearm(rule, level, nowMs));
-  const dueRules = rules.filter((rule) => shouldFire(rule, level, nowMs));
-  await rearmRules(pool, clearedRules);
+  const conditions = (await listDistinctConditions(pool)).map((condition) => ({
+    ...condition,
+    ...evaluateCondition(condition, level, nowMs),
+  }));
+  const clearedConditions = conditions.filter((condition) => condition.isCleared);
+  const metConditions = conditions.filter((condition) => condition.isMet);
+  const rearmedCount = await rearmRules(pool, clearedConditions);
+  const ruleIds = await listArmedRuleIds(pool, metConditions);
 
   // Reading through lockClient proves, before each send, that this replica still holds the lock.
   const reloadRule = limitFunction((id: string) => findDeliverableRule(lockClient, id), {
     concurrency: 1,
   });
-  const counts = { dueCount: dueRules.length, sentCount: 0, failedCount: 0 };
+  const counts = { rearmedCount, matchedCount: ruleIds.length, sentCount: 0, failedCount: 0 };
 
-  await forEachUntilAborted(dueRules, limits.sendConcurrency, signal, async ({ id }) => {
+  await forEachUntilAborted(ruleIds, limits.sendConcurrency, signal, async (id) => {
     // The rule may have been edited, disabled or deleted since it was listed.
     const rule = await reloadRule(id);
     if (!rule || !shouldFire(rule, level, nowMs)) return;
@@ -68,6 +78,5 @@ async function checkRules(context: CheckContext, lockClient: Queryable, limits: 
     await recordFiring(pool, rule, Date.now());
     counts.sentCount += 1;
   });
-  const durationMs = Date.now() - nowMs;
-  logger.info({ ...counts, rearmedCount: clearedRules.length, durationMs }, "Checked alerts");
+  logger.info({ ...counts, durationMs: Date.now() - nowMs }, "Checked alerts");
 }

@@ -7,8 +7,8 @@ const MAX_LEVEL_AGE_MS = 2 * HOUR_MS;
 const MIN_FIRING_INTERVAL_MS = 12 * HOUR_MS;
 const HYSTERESIS_HUNDREDTHS = 25;
 
-/** Between "met" and "cleared" lies the hysteresis band, in which a rule keeps its state. */
-function evaluateCondition(
+/** A met condition fires a rule and a cleared one re-arms it. In between, it keeps its state. */
+export function evaluateCondition(
   { kind, thresholdFt }: AlertCondition,
   level: Level,
   nowMs: number,
@@ -33,8 +33,4 @@ function evaluateCondition(
 export function shouldFire(rule: AlertRule, level: Level, nowMs: number): boolean {
   if (!rule.armed || !evaluateCondition(rule, level, nowMs).isMet) return false;
   return !rule.lastFiredAt || nowMs - Date.parse(rule.lastFiredAt) >= MIN_FIRING_INTERVAL_MS;
-}
-
-export function shouldRearm(rule: AlertRule, level: Level, nowMs: number): boolean {
-  return !rule.armed && evaluateCondition(rule, level, nowMs).isCleared;
 }

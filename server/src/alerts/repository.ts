@@ -1,19 +1,24 @@
 import type { Queryable } from "../database/pool.ts";
 import { toIsoString } from "../time.ts";
-import type { AlertRule, NewAlertRule } from "./schemas.ts";
+import type { AlertCondition, AlertRule, NewAlertRule } from "./schemas.ts";
 
 type RuleRow = Omit<AlertRule, "lastFiredAt"> & { lastFiredAt: Date | null };
 
 const RULE_COLUMNS = `id, kind, threshold_ft::float8 AS "thresholdFt", enabled, armed,
   last_fired_at AS "lastFiredAt"`;
+const DELIVERABLE_RULES = `alert_rules JOIN devices USING (anon_id)
+  WHERE enabled AND push_token IS NOT NULL`;
+/** $1 is an AlertCondition[] as JSON. */
+const HAS_CONDITION = `(kind, threshold_ft) IN
+  (SELECT * FROM json_to_recordset($1) AS (kind text, "thresholdFt" numeric))`;
 
-async function queryRules<ExtraColumns = unknown>(
-  database: Queryable,
-  sql: string,
-  values: unknown[] = [],
-): Promise<(AlertRule & ExtraColumns)[]> {
-  const { rows } = await database.query<RuleRow & ExtraColumns>(sql, values);
-  return rows.map((row) => ({ ...row, lastFiredAt: row.lastFiredAt?.toISOString() ?? null }));
+function toRule<Row extends RuleRow>({ lastFiredAt, ...columns }: Row) {
+  return { ...columns, lastFiredAt: lastFiredAt?.toISOString() ?? null };
+}
+
+async function queryRules(database: Queryable, sql: string, values: unknown[]) {
+  const { rows } = await database.query<RuleRow>(sql, values);
+  return rows.map(toRule);
 }
 
 export function listDeviceRules(database: Queryable, anonId: string): Promise<AlertRule[]> {
@@ -72,12 +77,37 @@ export async function deleteRule(
   return rule;
 }
 
-/** In random order, so that sends that always hang cannot starve the same rules in every check. */
-export function listEnabledRules(database: Queryable): Promise<AlertRule[]> {
-  return queryRules(
-    database,
-    `SELECT ${RULE_COLUMNS} FROM alert_rules WHERE enabled ORDER BY random()`,
+/** Many rules share a condition, so this list stays short however many rules there are. */
+export async function listDistinctConditions(database: Queryable): Promise<AlertCondition[]> {
+  const { rows } = await database.query<AlertCondition>(
+    `SELECT kind, threshold_ft::float8 AS "thresholdFt" FROM alert_rules
+     GROUP BY kind, threshold_ft`,
   );
+  return rows;
+}
+
+/** Returns the number of re-armed rules. */
+export async function rearmRules(
+  database: Queryable,
+  conditions: AlertCondition[],
+): Promise<number> {
+  const { rowCount } = await database.query(
+    `UPDATE alert_rules SET armed = true WHERE enabled AND NOT armed AND ${HAS_CONDITION}`,
+    [JSON.stringify(conditions)],
+  );
+  return rowCount ?? 0;
+}
+
+/** In random order, so that sends that always hang cannot starve the same rules in every check. */
+export async function listArmedRuleIds(
+  database: Queryable,
+  conditions: AlertCondition[],
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    `SELECT id FROM ${DELIVERABLE_RULES} AND armed AND ${HAS_CONDITION} ORDER BY random()`,
+    [JSON.stringify(conditions)],
+  );
+  return rows.map((row) => row.id);
 }
 
 /** Returns undefined when the rule is missing or disabled, or its device has no push token. */
@@ -85,20 +115,13 @@ export async function findDeliverableRule(
   database: Queryable,
   id: string,
 ): Promise<(AlertRule & { pushToken: string }) | undefined> {
-  const [rule] = await queryRules<{ pushToken: string }>(
-    database,
-    `SELECT ${RULE_COLUMNS}, push_token AS "pushToken"
-     FROM alert_rules JOIN devices USING (anon_id)
-     WHERE id = $1 AND enabled AND push_token IS NOT NULL`,
-    [id],
-  );
-  return rule;
-}
-
-export async function rearmRules(database: Queryable, rules: AlertRule[]): Promise<void> {
-  await database.query("UPDATE alert_rules SET armed = true WHERE id = ANY($1)", [
-    rules.map((rule) => rule.id),
-  ]);
+  // A named statement is planned once per connection instead of once per rule.
+  const { rows } = await database.query<RuleRow & { pushToken: string }>({
+    name: "findDeliverableRule",
+    text: `SELECT ${RULE_COLUMNS}, push_token AS "pushToken" FROM ${DELIVERABLE_RULES} AND id = $1`,
+    values: [id],
+  });
+  return rows[0] && toRule(rows[0]);
 }
 
 /** Disarms `rule`, unless its condition was edited while its notification was being sent. */

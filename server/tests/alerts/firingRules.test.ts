@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { shouldFire, shouldRearm } from "../../src/alerts/firingRules.ts";
+import { evaluateCondition, shouldFire } from "../../src/alerts/firingRules.ts";
 
 const NOW_MS = Date.parse("2027-05-15T14:00:00Z");
 const ARMED_RULE = { kind: "below", thresholdFt: 593, armed: true, lastFiredAt: null };
@@ -23,7 +23,7 @@ test.each([
   ["above", 600.1, 599.86, false],
 ])("a rule for %s %d at level %d re-arms: %s", (kind, thresholdFt, levelFt, expected) => {
   const rule = { ...DISARMED_RULE, kind, thresholdFt };
-  expect(shouldRearm(rule, { ...LEVEL, levelFt }, NOW_MS)).toBe(expected);
+  expect(evaluateCondition(rule, { ...LEVEL, levelFt }, NOW_MS).isCleared).toBe(expected);
 });
 
 test.each([
@@ -44,7 +44,7 @@ test.each([
   [1, null, false],
 ])("a change24h rule of %d at a change of %s re-arms: %s", (thresholdFt, change24hFt, expected) => {
   const rule = { ...DISARMED_RULE, kind: "change24h", thresholdFt };
-  expect(shouldRearm(rule, { ...LEVEL, change24hFt }, NOW_MS)).toBe(expected);
+  expect(evaluateCondition(rule, { ...LEVEL, change24hFt }, NOW_MS).isCleared).toBe(expected);
 });
 
 test("a disarmed rule does not fire", () => {
@@ -64,5 +64,7 @@ test.each([
 ])("a reading from %s fires and re-arms rules at 14:00: %s", (observedAt, expected) => {
   const level = { ...LEVEL, observedAtMs: Date.parse(observedAt) };
   expect(shouldFire(ARMED_RULE, level, NOW_MS)).toBe(expected);
-  expect(shouldRearm(DISARMED_RULE, { ...level, levelFt: 594 }, NOW_MS)).toBe(expected);
+  expect(evaluateCondition(DISARMED_RULE, { ...level, levelFt: 594 }, NOW_MS).isCleared).toBe(
+    expected,
+  );
 });
