@@ -6,7 +6,7 @@ type ClaimOptions = { nowMs: number; nextPollAtMs: number; isForced: boolean };
 
 /**
  * Atomically moves a due source's next poll to `nextPollAtMs`, so that one replica polls it.
- * Returns null when the source is not due.
+ * A poll that a pending Retry-After prevents counts as failed. Returns null when it is not due.
  */
 export async function claimPoll(
   database: Queryable,
@@ -15,7 +15,9 @@ export async function claimPoll(
 ): Promise<{ isRateLimited: boolean } | null> {
   const { rows } = await database.query<{ isRateLimited: boolean }>(
     `INSERT INTO source_polls (source, next_poll_at) VALUES ($1, $2)
-     ON CONFLICT (source) DO UPDATE SET next_poll_at = excluded.next_poll_at
+     ON CONFLICT (source) DO UPDATE SET
+       next_poll_at = excluded.next_poll_at,
+       status = CASE WHEN source_polls.retry_after > $3 THEN 'error' ELSE source_polls.status END
      WHERE $4 OR source_polls.next_poll_at <= $3
      RETURNING coalesce(retry_after > $3, false) AS "isRateLimited"`,
     [sourceId, toIsoString(nextPollAtMs), toIsoString(nowMs), isForced],
