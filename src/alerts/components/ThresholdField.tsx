@@ -1,0 +1,99 @@
+import { useEffect } from "react";
+import { Keyboard, StyleSheet, TextInput } from "react-native";
+import { IconCircle } from "@/ui/IconCircle";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { MIN_TARGET_SIZE, SPACING, TYPOGRAPHY, useColors } from "@/ui/theme";
+import { Touchable } from "@/ui/Touchable";
+import { useLayoutWidth } from "@/ui/useLayoutWidth";
+
+const MAX_TEXT_LENGTH = 16;
+const UNIT_WIDTH = 24;
+const DIGIT_WIDTH_EM = 0.66;
+const SEPARATOR_WIDTH_EM = 0.3;
+
+/** A text input does not size itself to its text on every platform. */
+function estimateWidthEm(text: string): number {
+  const digitCount = text.replace(/[.,]/g, "").length;
+  return Math.max(digitCount, 1) * DIGIT_WIDTH_EM + (text.length - digitCount) * SEPARATOR_WIDTH_EM;
+}
+
+type Props = {
+  label: string;
+  text: string;
+  isInvalid: boolean;
+  onChangeText: (text: string) => void;
+  onStep: (direction: 1 | -1) => void;
+  onFocusChange: (isFocused: boolean) => void;
+};
+
+/** A large editable number between the two buttons of a stepper. */
+export function ThresholdField(props: Props) {
+  const { label, text, isInvalid, onChangeText, onStep, onFocusChange } = props;
+  const colors = useColors();
+  const { width, onLayout } = useLayoutWidth(220);
+  const textWidthEm = estimateWidthEm(text);
+  const fontSize = Math.min(TYPOGRAPHY.hero.fontSize, (width - UNIT_WIDTH) / textWidthEm);
+  const inputStyle = {
+    fontSize,
+    width: fontSize * textWidthEm,
+    color: isInvalid ? colors.poor : colors.textPrimary,
+    borderColor: isInvalid ? colors.poor : colors.border,
+  };
+
+  // Android's Back button hides the keyboard without removing the focus.
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidHide", () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Row>
+      <Touchable aria-label="Decrease" onPress={() => onStep(-1)}>
+        <IconCircle symbol={{ ios: "minus", android: "remove" }} color="primary" />
+      </Touchable>
+      <Row gap="xs" align="flex-end" justify="center" onLayout={onLayout} style={styles.value}>
+        <TextInput
+          aria-label={label}
+          value={text}
+          onChangeText={onChangeText}
+          onFocus={() => onFocusChange(true)}
+          onBlur={() => onFocusChange(false)}
+          inputMode="decimal"
+          maxLength={MAX_TEXT_LENGTH}
+          selectTextOnFocus
+          allowFontScaling={false}
+          style={[styles.input, inputStyle]}
+        />
+        <Text
+          aria-hidden
+          variant="sheetTitle"
+          color="textSecondary"
+          allowFontScaling={false}
+          style={styles.unit}
+        >
+          ft
+        </Text>
+      </Row>
+      <Touchable aria-label="Increase" onPress={() => onStep(1)}>
+        <IconCircle symbol={{ ios: "plus", android: "add" }} color="primary" />
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1 },
+  input: {
+    minWidth: MIN_TARGET_SIZE,
+    height: 68,
+    padding: 0,
+    borderBottomWidth: 2,
+    textAlign: "center",
+    includeFontPadding: false,
+    fontWeight: TYPOGRAPHY.hero.fontWeight,
+    fontVariant: ["tabular-nums"],
+    letterSpacing: TYPOGRAPHY.hero.letterSpacing,
+  },
+  unit: { marginBottom: SPACING.sm },
+});
