@@ -1,5 +1,1 @@
-import { Screen } from "@/ui/Screen";
-
-export default function MoreRoute() {
-  return <Screen title="More">{null}</Screen>;
-}
+export { MoreScreen as default } from "@/more/components/MoreScreen";
