@@ -62,7 +62,7 @@ export function getPoint(
   index: number | null,
 ): TimelinePoint {
   const pointIndex = index ?? values.findLastIndex((value) => value !== null);
-  const timeMs = timesMs[pointIndex] ?? (timesMs.at(-1) as number);
+  const timeMs = timesMs[pointIndex] ?? timesMs.at(-1) ?? 0;
   return { timeMs, value: values[pointIndex] ?? null };
 }
 
