@@ -30,3 +30,13 @@ test("Where to launch: each rating", async ({ page, startServer, captureState })
   await expect(page.getByRole("button", { name: /Westcliff Park Ramp Exposed/ })).toBeVisible();
   await captureState("launch-ratings");
 });
+
+test("Where to launch: a ramp opened on the map", async ({ page, startServer, captureState }) => {
+  await startServer();
+  await openLaunchCard(page);
+  await page.getByRole("button", { name: /Westcliff Park Ramp/ }).click();
+  const caution = page.getByText(/the wind blows away from shore here/);
+  await caution.scrollIntoViewIfNeeded();
+  await expect(caution).toBeInViewport();
+  await captureState("launch-place-sheet");
+});

@@ -58,5 +58,5 @@ export function getPlaceStatus(place: Place, levelFt: number | null, nowMs: numb
   }
   const inferredStatus =
     type === "ramp" && levelFt !== null ? inferRampStatus(reportedClosures, levelFt) : null;
-  return inferredStatus ?? buildStatus("unknown", "We have no recent report. Check before you go.");
+  return inferredStatus ?? buildStatus("unknown", "No recent report. Check before you go.");
 }

@@ -12,7 +12,7 @@ import {
 import { getShelterWind } from "@/shelter/wind";
 import { useNow } from "@/time/useNow";
 import { CautionNote } from "@/ui/CautionNote";
-import { IconCircle } from "@/ui/IconCircle";
+import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { SYMBOLS } from "@/ui/symbols";
 
@@ -36,7 +36,7 @@ export function ShelterNote(coordinate: Coordinate) {
       <ListRow
         title={label}
         subtitle={`The ${wind.description} crosses ${describeFetch(shelter)} to get here.`}
-        leading={<IconCircle symbol={SYMBOLS.wind} color={tone} background={`${tone}Background`} />}
+        leading={<Icon symbol={SYMBOLS.wind} size={26} color={tone} />}
       />
       {shelter.isWindOffshore && <CautionNote text={describeOffshoreCaution("here")} />}
     </View>
