@@ -61,7 +61,7 @@ export function WidgetPreview() {
       ) : (
         <>
           <Icon symbol={content.symbol} size={28} color="onColor" />
-          <PreviewText variant="label">{content.title}</PreviewText>
+          <PreviewText variant="label">{content.headline}</PreviewText>
         </>
       )}
     </View>
