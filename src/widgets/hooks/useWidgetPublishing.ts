@@ -17,9 +17,11 @@ export function useWidgetPublishing(): void {
 
   useEffect(() => {
     if (!conditions) return;
-    const timeout = setTimeout(() => {
-      widgetPublisher.publish(buildWidgetTimeline(conditions, Date.now())).catch(console.warn);
-    }, PUBLISH_DELAY_MS);
+    // An exception that escapes a timer would terminate the app.
+    async function publishTimeline() {
+      await widgetPublisher.publish(buildWidgetTimeline(conditions, Date.now()));
+    }
+    const timeout = setTimeout(() => void publishTimeline().catch(console.warn), PUBLISH_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [conditions, dataUpdatedAt, widgetPublisher]);
 
