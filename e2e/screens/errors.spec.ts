@@ -15,7 +15,7 @@ test("Errors: a screen that throws", async ({ page, startServer, captureState })
   await page.goto("/");
   const dial = page.getByRole("button", { name: /Lake day score/ });
   await expect(dial).toBeVisible();
-  // Score Detail parses observation times while it renders.
+  // Today parses observation times while it renders, which it does every minute.
   const parseDate = await page.evaluateHandle(() => {
     const original = Date.parse;
     Date.parse = () => {
@@ -23,7 +23,7 @@ test("Errors: a screen that throws", async ({ page, startServer, captureState })
     };
     return original;
   });
-  await dial.click();
+  await page.clock.fastForward(60_000);
   await expect(page.getByRole("heading", { name: "Something went wrong" })).toBeVisible();
   await page.evaluate((original) => void (Date.parse = original), parseDate);
   await captureState("error-boundary");
