@@ -69,13 +69,14 @@ test("a saved place opens on the map each time", async ({ page }) => {
   await showMarinas(page);
   await getButton(page, "North Point Marina").click();
   await getButton(page, "Save").click();
+  await expect(getButton(page, "Saved")).toBeVisible();
+  await page.goto("/more/saved-places");
 
   for (let visitCount = 0; visitCount < 2; visitCount++) {
-    await getButton(page, "Close").click();
-    await page.getByRole("tab", { name: "More" }).click();
-    if (visitCount === 0) await page.getByRole("button", { name: "Saved places" }).click();
     await page.getByRole("button", { name: /^North Point Marina Marina/ }).click();
     await expect(page.getByRole("heading", { name: "North Point Marina" })).toBeVisible();
+    await getButton(page, "Close").click();
+    await page.getByRole("tab", { name: "More" }).click();
   }
 });
 

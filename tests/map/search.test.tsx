@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 import { listPinLabels, openMap, pressButton, pressMap } from "./support";
 
 const MARINA_NAMES = ["Frank’s Marina", "Morgan’s Point Resort Marina", "North Point Marina"];
@@ -29,6 +30,17 @@ test("a map press closes the list and keeps the query", async () => {
   expect(screen.queryByTestId("search-results")).not.toBeOnTheScreen();
   expect(screen.getByRole("searchbox")).toHaveDisplayValue("fuel");
 });
+
+if (Platform.OS === "android") {
+  test("Back closes the list", async () => {
+    const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+    await typeQuery("fuel");
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+    await act(handleBackPress);
+
+    expect(screen.queryByTestId("search-results")).not.toBeOnTheScreen();
+  });
+}
 
 test("a chip filters the pins by type", async () => {
   await fireEvent.press(screen.getByRole("radio", { name: "Marinas" }));

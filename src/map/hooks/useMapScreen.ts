@@ -63,6 +63,7 @@ export function useMapScreen(settings: LayerSettings) {
     isVisible: settings.pins,
     zoomLevel: Math.round(camera.zoom),
     onPressCluster: handleClusterPress,
+    onPressSelected: showCoordinate,
   });
   const labelAnchors = depthLayer.contours?.labels ?? [];
   const depthLabels = selectDepthLabels(labelAnchors, depthLayer.levelFt, camera, viewport);

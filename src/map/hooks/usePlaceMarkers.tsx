@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import type { Place } from "@/api/generated";
+import type { Coordinate } from "@/depth/grid";
 import { PlacePin } from "@/map/components/PlacePin";
 import { MARKER_Z_INDEX } from "@/map/markerStyle";
 import {
@@ -17,10 +18,11 @@ type Options = {
   isVisible: boolean;
   zoomLevel: number;
   onPressCluster: (cluster: PlaceCluster) => void;
+  onPressSelected: (coordinate: Coordinate) => void;
 };
 
 export function usePlaceMarkers(options: Options): MapMarker[] {
-  const { places, selectedPlace, isVisible, zoomLevel, onPressCluster } = options;
+  const { places, selectedPlace, isVisible, zoomLevel, onPressCluster, onPressSelected } = options;
   const clusters = useMemo(() => {
     if (!isVisible) return [];
     // The selected pin would cover the others at its site, which its sheet lists.
@@ -44,16 +46,18 @@ export function usePlaceMarkers(options: Options): MapMarker[] {
       },
     };
   });
-  return selectedPlace ? [...markers, buildSelectedMarker(selectedPlace)] : markers;
+  return selectedPlace
+    ? [...markers, buildSelectedMarker(selectedPlace, onPressSelected)]
+    : markers;
 }
 
-function buildSelectedMarker(place: Place): MapMarker {
+function buildSelectedMarker(place: Place, onPress: Options["onPressSelected"]): MapMarker {
+  const coordinate = getPlaceCoordinate(place);
   return {
     id: `${place.type}:${place.id}:selected`,
-    coordinate: getPlaceCoordinate(place),
+    coordinate,
     zIndex: MARKER_Z_INDEX.selection,
     view: <PlacePin type={place.type} isSelected />,
-    // Its sheet is already open, and the press must not reach the map.
-    action: { label: `${place.name}, selected`, onPress: () => {} },
+    action: { label: `${place.name}, selected`, onPress: () => onPress(coordinate) },
   };
 }

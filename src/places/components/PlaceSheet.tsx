@@ -1,4 +1,3 @@
-import { Fragment } from "react";
 import { MapSheet } from "@/map/components/MapSheet";
 import { getAmenityLabel } from "@/places/amenities";
 import { PhoneLink } from "@/places/components/PhoneLink";
@@ -22,18 +21,16 @@ export function PlaceSheet({ placeId }: { placeId: string | undefined }) {
   }
 
   return (
-    <MapSheet title={place.name} subtitle={describePlaceType(place)}>
-      {/* The key clears one place's error messages when the sheet switches to another. */}
-      <Fragment key={place.id}>
-        <PlaceStatusCard place={place} />
-        <PlaceActions place={place} />
-        <PlaceFact kind="amenities" text={place.amenities.map(getAmenityLabel).join(" · ")} />
-        <RelatedPlaces place={place} />
-        <PlaceFact kind="notes" text={place.notes} />
-        <ShelterNote latitude={place.lat} longitude={place.lon} />
-        <PlaceFact kind="address" text={place.address} />
-        {place.phone !== null && <PhoneLink phone={place.phone} />}
-      </Fragment>
+    // The key resets the scroll position and error messages when the place changes.
+    <MapSheet key={place.id} title={place.name} subtitle={describePlaceType(place)}>
+      <PlaceStatusCard place={place} />
+      <PlaceActions place={place} />
+      <PlaceFact kind="amenities" text={place.amenities.map(getAmenityLabel).join(" · ")} />
+      <RelatedPlaces place={place} />
+      <PlaceFact kind="notes" text={place.notes} />
+      <ShelterNote latitude={place.lat} longitude={place.lon} />
+      <PlaceFact kind="address" text={place.address} />
+      {place.phone !== null && <PhoneLink phone={place.phone} />}
     </MapSheet>
   );
 }
