@@ -1,9 +1,6 @@
 import { expect, test } from "../support/fixtures";
+import { getButton, OPEN_WATER, openMap } from "../support/map";
 
-/** A screen position while the whole lake is in view. */
-const OPEN_WATER = [242, 618];
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getTop = async (locator) => (await locator.boundingBox()).y;
 
 /** Each marina has its own pin while the whole lake is in view. */
@@ -25,8 +22,7 @@ async function expectAboveSheet(page, marker) {
 
 test.beforeEach(async ({ page, startServer }) => {
   await startServer();
-  await page.goto("/map");
-  await expect(page.getByText("Estimated depth, ft")).toBeVisible();
+  await openMap(page);
 });
 
 test("Copy puts a tapped point's coordinates on the clipboard", async ({ page, context }) => {

@@ -1,14 +1,12 @@
 import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
+import { getButton, OPEN_WATER, openMap } from "../support/map";
 
-// Screen positions while the whole lake is in view.
-const OPEN_WATER = [242, 618];
+/** A screen position southwest of the main basin. */
 const LAND = [40, 390];
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-
-async function openMap(page, url = "/map") {
-  await page.goto(url);
-  await expect(page.getByText("Estimated depth, ft")).toBeVisible();
+async function openPlace(page, placeId) {
+  await page.goto(`/map?placeId=${placeId}`);
+  await expect(getButton(page, "Directions")).toBeVisible();
 }
 
 async function zoomIn(page, levelCount) {
@@ -74,8 +72,7 @@ test("Map: Depth sheet and toasts", async ({ page, startServer, captureState }) 
 
 test("Map: no level", async ({ page, startServer, captureState }) => {
   await startServer({ scenario: "empty" });
-  await page.goto("/map");
-  await expect(page.getByText("Depth at pool, ft")).toBeVisible();
+  await openMap(page, "Depth at pool, ft");
   await page.mouse.click(...OPEN_WATER);
   await expect(page.getByText("Unknown")).toBeVisible();
   await captureState("map-depth-unknown");
@@ -86,7 +83,7 @@ test("Map: drought", async ({ page, startServer, captureState }) => {
   await openMap(page);
   await captureState("map-drought");
 
-  await openMap(page, "/map?placeId=owl-creek-park-ramp");
+  await openPlace(page, "owl-creek-park-ramp");
   await expect(page.getByText("Likely closed")).toBeVisible();
   await captureState("map-place-likely-closed");
 
@@ -120,7 +117,7 @@ test("Map: Place sheet and Saved places", async ({ page, startServer, captureSta
     ["cedar-ridge-park", "Closed", "closed"],
     ["franks-marina", "Open", "open-shared-pin"],
   ]) {
-    await openMap(page, `/map?placeId=${placeId}`);
+    await openPlace(page, placeId);
     await expect(page.getByText(statusLabel, { exact: true })).toBeVisible();
     await captureState(`map-place-${stateName}`);
     await getButton(page, "Save").click();
@@ -153,6 +150,6 @@ test("Map: small phone", async ({ page, startServer, captureState }) => {
   await page.setViewportSize(SMALL_VIEWPORT);
   await openMap(page);
   await captureState("small-map");
-  await openMap(page, "/map?placeId=morgans-point-resort-marina-ramp");
+  await openPlace(page, "morgans-point-resort-marina-ramp");
   await captureState("small-map-place");
 });

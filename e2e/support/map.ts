@@ -1,0 +1,13 @@
+import { expect } from "./fixtures";
+
+/** A screen position while the whole lake is in view. */
+export const OPEN_WATER = [242, 618];
+
+export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+
+export async function openMap(page, legendTitle = "Estimated depth, ft") {
+  await page.goto("/map");
+  await expect(page.getByText(legendTitle)).toBeVisible();
+  // This pin is off screen until the map has been laid out.
+  await expect(getButton(page, "Mother Neff State Park")).toBeInViewport();
+}
