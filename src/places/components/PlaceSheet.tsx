@@ -25,10 +25,10 @@ export function PlaceSheet({ placeId }: { placeId: string | undefined }) {
     <MapSheet key={place.id} title={place.name} subtitle={describePlaceType(place)}>
       <PlaceStatusCard place={place} />
       <PlaceActions place={place} />
+      <ShelterNote latitude={place.lat} longitude={place.lon} />
       <PlaceFact kind="amenities" text={place.amenities.map(getAmenityLabel).join(" · ")} />
       <RelatedPlaces place={place} />
       <PlaceFact kind="notes" text={place.notes} />
-      <ShelterNote latitude={place.lat} longitude={place.lon} />
       <PlaceFact kind="address" text={place.address} />
       {place.phone !== null && <PhoneLink phone={place.phone} />}
     </MapSheet>
