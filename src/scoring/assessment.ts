@@ -42,7 +42,7 @@ type AssessmentOptions = {
 };
 
 /** Assesses observed or forecast weather, with the level and the NWS alerts of `conditions`. */
-export function assessWeather(conditions: Conditions, options: AssessmentOptions): Assessment {
+function assessWeather(conditions: Conditions, options: AssessmentOptions): Assessment {
   const { weather, timeMs, durationMs, isNight, isForecast = false } = options;
   const { isThunderObserved = false, staleReadingTimeMs = null } = options;
   const { levelFt, poolFt, levelStatus, weatherAlerts } = conditions;

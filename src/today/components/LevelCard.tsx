@@ -1,33 +1,20 @@
 import type { Conditions } from "@/api/generated";
-import { formatObservedAt } from "@/conditions/freshness";
-import { describeLevelChange, getLevelCaution, LEVEL_STATUS_BADGES } from "@/conditions/level";
-import { formatFeet, formatSignedFeet, NOT_REPORTED } from "@/format";
+import { LevelReadout } from "@/conditions/components/LevelReadout";
+import { describeLevelChange, getLevelCaution } from "@/conditions/level";
+import { formatSignedFeet, NOT_REPORTED } from "@/format";
 import { LevelSparkline } from "@/history/components/LevelSparkline";
 import { subtractFeet } from "@/lake";
-import { Badge } from "@/ui/Badge";
 import { Card } from "@/ui/Card";
-import { CardHeader } from "@/ui/CardHeader";
 import { CautionNote } from "@/ui/CautionNote";
-import { Measurement } from "@/ui/Measurement";
-import { Row } from "@/ui/Row";
-import { SYMBOLS } from "@/ui/symbols";
 import { Text } from "@/ui/Text";
 
 export function LevelCard({ conditions, nowMs }: { conditions: Conditions; nowMs: number }) {
-  const { levelFt, poolFt, levelStatus, levelChange24hFt, observedAt } = conditions;
+  const { levelFt, poolFt, levelChange24hFt } = conditions;
   const differenceFt = levelFt === null ? null : subtractFeet(levelFt, poolFt);
   const caution = differenceFt === null ? null : getLevelCaution(differenceFt);
   return (
     <Card>
-      <CardHeader
-        symbol={SYMBOLS.level}
-        title="Lake level"
-        detail={formatObservedAt(observedAt.levelFt, nowMs)}
-      />
-      <Row justify="space-between" wrap>
-        <Measurement value={levelFt === null ? null : formatFeet(levelFt)} unit="ft" />
-        {levelStatus && <Badge {...LEVEL_STATUS_BADGES[levelStatus]} />}
-      </Row>
+      <LevelReadout title="Lake level" conditions={conditions} nowMs={nowMs} />
       {differenceFt === null ? (
         <Text color="textSecondary">{NOT_REPORTED}</Text>
       ) : (
