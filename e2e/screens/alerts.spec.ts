@@ -80,6 +80,7 @@ test("Alert Edit: invalid, already true and save failed", async ({
   await page.goto("/more/alerts");
   await getButton(page, "Add an alert").click();
   await page.getByRole("textbox").fill("700");
+  await page.getByRole("textbox").blur();
   await expect(page.getByText("Enter a level from 550 to 650 ft")).toBeVisible();
   await captureState("alert-edit-invalid");
 
@@ -105,4 +106,8 @@ test("Alerts and Alert Edit: small phone", async ({ page, startServer, captureSt
   await page.getByText("Above 594.25 ft").click();
   await expect(page.getByText("Edit alert")).toBeVisible();
   await captureState("small-alert-edit");
+
+  await page.getByRole("textbox").focus();
+  await expect(page.getByText("Now 592.0")).toBeHidden();
+  await captureState("small-alert-edit-typing");
 });

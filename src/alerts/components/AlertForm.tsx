@@ -62,6 +62,7 @@ export function AlertForm({ rule }: { rule: AlertRule | undefined }) {
         label={input.kind === "change24h" ? "Change in feet" : "Level in feet"}
         text={input.text}
         isInvalid={condition === null}
+        isFocused={isTyping}
         onChangeText={input.setText}
         onStep={input.stepValue}
         onFocusChange={setIsTyping}

@@ -3,12 +3,13 @@ import { Keyboard, StyleSheet, TextInput } from "react-native";
 import { IconCircle } from "@/ui/IconCircle";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
-import { MIN_TARGET_SIZE, SPACING, TYPOGRAPHY, useColors } from "@/ui/theme";
+import { MIN_TARGET_SIZE, TYPOGRAPHY, useColors } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
 import { useLayoutWidth } from "@/ui/useLayoutWidth";
 
 const MAX_TEXT_LENGTH = 16;
 const UNIT_WIDTH = 24;
+const LINE_HEIGHT_EM = 1.2;
 const DIGIT_WIDTH_EM = 0.66;
 const SEPARATOR_WIDTH_EM = 0.3;
 
@@ -22,6 +23,7 @@ type Props = {
   label: string;
   text: string;
   isInvalid: boolean;
+  isFocused: boolean;
   onChangeText: (text: string) => void;
   onStep: (direction: 1 | -1) => void;
   onFocusChange: (isFocused: boolean) => void;
@@ -29,16 +31,21 @@ type Props = {
 
 /** A large editable number between the two buttons of a stepper. */
 export function ThresholdField(props: Props) {
-  const { label, text, isInvalid, onChangeText, onStep, onFocusChange } = props;
+  const { label, text, isInvalid, isFocused, onChangeText, onStep, onFocusChange } = props;
   const colors = useColors();
   const { width, onLayout } = useLayoutWidth(220);
   const textWidthEm = estimateWidthEm(text);
-  const fontSize = Math.min(TYPOGRAPHY.hero.fontSize, (width - UNIT_WIDTH) / textWidthEm);
+  const maxInputWidth = width - UNIT_WIDTH;
+  const fontSize = Math.min(TYPOGRAPHY.hero.fontSize, maxInputWidth / textWidthEm);
+  const underlineColor = isFocused ? colors.primary : colors.border;
   const inputStyle = {
     fontSize,
-    width: fontSize * textWidthEm,
+    // Android selects the text again at the first layout after focus, so that layout must come
+    // from the focus itself and not from the first typed digit.
+    width: isFocused ? maxInputWidth : fontSize * textWidthEm,
+    height: (isFocused ? TYPOGRAPHY.hero.fontSize : fontSize) * LINE_HEIGHT_EM,
     color: isInvalid ? colors.poor : colors.textPrimary,
-    borderColor: isInvalid ? colors.poor : colors.border,
+    borderColor: isInvalid ? colors.poor : underlineColor,
   };
 
   // Android's Back button hides the keyboard without removing the focus.
@@ -86,7 +93,7 @@ const styles = StyleSheet.create({
   value: { flex: 1 },
   input: {
     minWidth: MIN_TARGET_SIZE,
-    height: 68,
+    minHeight: MIN_TARGET_SIZE,
     padding: 0,
     borderBottomWidth: 2,
     textAlign: "center",
@@ -95,5 +102,5 @@ const styles = StyleSheet.create({
     fontVariant: ["tabular-nums"],
     letterSpacing: TYPOGRAPHY.hero.letterSpacing,
   },
-  unit: { marginBottom: SPACING.sm },
+  unit: { marginBottom: 6 },
 });
