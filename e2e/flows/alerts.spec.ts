@@ -52,7 +52,7 @@ test("a rule saved without permission notifies once permission is granted", asyn
 test("a rule that is switched off does not notify", async ({ page, startServer }) => {
   const backend = await startServer();
   await page.goto("/more/alerts");
-  await addRule(page, "Is above", "595");
+  await Promise.all([waitForTokenRegistration(page), addRule(page, "Is above", "595")]);
   await Promise.all([
     page.waitForResponse((response) => response.request().method() === "PATCH"),
     page.getByRole("switch").click(),
@@ -64,7 +64,7 @@ test("a rule that is switched off does not notify", async ({ page, startServer }
 test("a swipe deletes a rule", async ({ page, startServer }) => {
   const backend = await startServer();
   await page.goto("/more/alerts");
-  await addRule(page, "Is above", "595");
+  await Promise.all([waitForTokenRegistration(page), addRule(page, "Is above", "595")]);
   await swipeRule(page, "Above 595.0 ft");
   await Promise.all([
     page.waitForResponse((response) => response.request().method() === "DELETE"),

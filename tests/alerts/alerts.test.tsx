@@ -1,7 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { advanceTime, api, setOnline } from "../support/app";
 import { buildProblemResponse } from "../support/problem";
-import { addRuleBelow, buildRule, findSwitch, openAlerts, serveRules } from "./support";
+import {
+  addRuleBelow,
+  buildRule,
+  expectSwitchValue,
+  findSwitch,
+  openAlerts,
+  serveRules,
+} from "./support";
 
 const BELOW = "Below 590.0 ft";
 const ABOVE = "Above 600.0 ft";
@@ -61,7 +68,7 @@ test("lists a saved rule after an offline restart, though no refresh succeeded",
   await setOnline(false);
   await openAlerts();
 
-  expect(await findSwitch("Below 593.0 ft")).toBeChecked();
+  await expectSwitchValue("Below 593.0 ft", true);
   expect(screen.getByText("Showing your saved alerts")).toBeOnTheScreen();
 });
 
@@ -78,7 +85,7 @@ describe("toggling", () => {
     api.setResponse("PATCH /alerts", "hang");
     await setSwitch(BELOW, false);
 
-    expect(await findSwitch(BELOW, { checked: false })).toBeOnTheScreen();
+    await expectSwitchValue(BELOW, false);
   });
 
   test("rolls back offline and says why", async () => {
@@ -86,7 +93,7 @@ describe("toggling", () => {
     await setSwitch(BELOW, false);
 
     expect(await screen.findByText(/Try again when you have a signal/)).toBeOnTheScreen();
-    expect(await findSwitch(BELOW, { checked: true })).toBeOnTheScreen();
+    await expectSwitchValue(BELOW, true);
   });
 
   test("rolls back only the failed one of two overlapping changes", async () => {
@@ -100,8 +107,8 @@ describe("toggling", () => {
     await setSwitch(ABOVE, false);
     await screen.findByText("Couldn’t change the alert");
 
-    expect(await findSwitch(BELOW, { checked: true })).toBeOnTheScreen();
-    expect(await findSwitch(ABOVE, { checked: false })).toBeOnTheScreen();
+    await expectSwitchValue(BELOW, true);
+    await expectSwitchValue(ABOVE, false);
   });
 
   test("sends repeated changes of one rule in order", async () => {
@@ -119,7 +126,7 @@ describe("toggling", () => {
     await setOnline(false);
     await openAlerts();
 
-    expect(await findSwitch(BELOW)).toBeChecked();
+    await expectSwitchValue(BELOW, true);
   });
 });
 

@@ -5,7 +5,7 @@ import { advanceTime, api, openApp, returnToApp } from "../support/app";
 import {
   addRuleBelow,
   buildRule,
-  findSwitch,
+  expectSwitchValue,
   openAlerts,
   pressButton,
   serveRules,
@@ -72,7 +72,7 @@ describe("with permission denied", () => {
   test("saves a rule without prompting again", async () => {
     await addRuleBelow("593");
 
-    expect(await findSwitch("Below 593.0 ft")).toBeChecked();
+    await expectSwitchValue("Below 593.0 ft", true);
     expect(pushGateway.promptCount).toBe(0);
   });
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
+import { Platform } from "react-native";
 import { FakePushGateway } from "../../dev/FakePushGateway";
 import { api, openApp } from "../support/app";
 
@@ -52,4 +53,10 @@ export async function addRuleBelow(text) {
   await pressButton("Save");
 }
 
-export const findSwitch = (name, state = {}) => screen.findByRole("switch", { name, ...state });
+// Testing Library's switch role and toBeChecked do not recognize Android's native switch.
+export const findSwitch = (title) => screen.findByLabelText(title);
+
+export async function expectSwitchValue(title, isOn) {
+  const propName = Platform.select({ ios: "value", android: "on" });
+  await waitFor(() => expect(screen.getByLabelText(title)).toHaveProp(propName, isOn));
+}

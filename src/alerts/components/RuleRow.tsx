@@ -69,15 +69,15 @@ export function RuleRow({ rule, status, onPress, onChange }: Props) {
             <Text color="textSecondary">{status}</Text>
           </View>
         </Touchable>
-        <View>
-          <Switch
-            aria-label={title}
-            value={rule.enabled}
-            onValueChange={(enabled) => onChange({ type: "update", id, values: { enabled } })}
-            trackColor={{ true: colors.goodFill }}
-            hitSlop={SPACING.sm}
-          />
-        </View>
+        <Switch
+          // Switch does not translate aria-label for its native view.
+          accessibilityLabel={title}
+          value={rule.enabled}
+          onValueChange={(enabled) => onChange({ type: "update", id, values: { enabled } })}
+          trackColor={{ true: colors.goodFill }}
+          hitSlop={SPACING.sm}
+          style={styles.switch}
+        />
       </Row>
     </Swipeable>
   );
@@ -93,5 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   text: { flex: 1 },
+  switch: { alignSelf: "center" },
   deleteButton: { alignItems: "center", justifyContent: "center", paddingHorizontal: SPACING.xl },
 });
