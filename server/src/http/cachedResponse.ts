@@ -14,6 +14,12 @@ export type CachedResponse = {
   send: (request: Request, response: Response) => void;
 };
 
+function acceptsGzip(request: Request): boolean {
+  // Phones and browsers list gzip first and without a weight, which needs no negotiation.
+  if (/^gzip(,|$)/.test(request.headers["accept-encoding"] ?? "")) return true;
+  return request.acceptsEncodings("gzip") === "gzip";
+}
+
 /** A JSON response that is serialized, hashed and compressed once per change, not per request. */
 export function createCachedResponse(cacheControl: string): CachedResponse {
   let content: { etag: string; plainBody: Buffer; gzipBody: Buffer } | undefined;
@@ -35,7 +41,7 @@ export function createCachedResponse(cacheControl: string): CachedResponse {
       response.status(304).end();
       return;
     }
-    const isGzipAccepted = request.acceptsEncodings("gzip") === "gzip";
+    const isGzipAccepted = acceptsGzip(request);
     if (isGzipAccepted) response.setHeader("Content-Encoding", "gzip");
     response.setHeader("Content-Type", "application/json; charset=utf-8");
     response.end(isGzipAccepted ? content.gzipBody : content.plainBody);

@@ -64,3 +64,10 @@ test("SIGTERM answers the request in flight, then exits with code 0", async () =
   const [response] = await once(upload.end(JSON.stringify(buildFeedback())), "response");
   expect([response.statusCode, await exited]).toEqual([204, 0]);
 });
+
+test("SIGTERM flushes the buffered log", async () => {
+  const server = await (await createDeployment()).startReplica();
+  await server.api.get("/health");
+  await server.kill("SIGTERM");
+  expect(await server.readLog()).toContain('"path":"/health"');
+});
