@@ -24,6 +24,8 @@ export function Icon({ symbol, size = 20, color = "textSecondary", tintColor }: 
   return (
     <SymbolView
       aria-hidden
+      // The iOS view does not translate aria-hidden.
+      accessibilityElementsHidden
       name={{ ...symbol, web: symbol.android }}
       weight={WEIGHT}
       // Android draws the symbol as text, which the font scale would enlarge beyond its frame.

@@ -39,7 +39,7 @@ export function LayersSheet() {
         >
           <Switch
             {...switchProps}
-            aria-label="Place pins"
+            accessibilityLabel="Place pins"
             value={settings.pins}
             onValueChange={(pins) => saveChanges({ pins })}
           />
@@ -48,7 +48,7 @@ export function LayersSheet() {
         <SettingRow title="Depth contours" symbol={SYMBOLS.waves}>
           <Switch
             {...switchProps}
-            aria-label="Depth contours"
+            accessibilityLabel="Depth contours"
             value={settings.contours}
             onValueChange={(contours) => saveChanges({ contours })}
           />
