@@ -18,7 +18,9 @@ export function Text({ variant = "body", color = "textPrimary", align, style, ..
       maxFontSizeMultiplier={Math.min(2, Math.max(1, MAX_SCALED_FONT_SIZE / typography.fontSize))}
       style={[
         typography,
-        { color: colors[color], textAlign: align, fontVariant: ["tabular-nums"] },
+        { color: colors[color], textAlign: align },
+        // Tabular spacing suits figures, and leaves gaps in sentences.
+        variant !== "body" && variant !== "callout" && { fontVariant: ["tabular-nums"] },
         style,
       ]}
       {...props}

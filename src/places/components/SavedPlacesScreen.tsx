@@ -13,7 +13,7 @@ export function SavedPlacesScreen() {
   const { savedPlaces, isLoaded } = useSavedPlaces();
   const removal = useMutation({ mutationFn: unsavePlace });
   return (
-    <Screen hasNavigationBar>
+    <Screen hasNavigationBar title="Saved places" subtitle="Your ramps, marinas and parks">
       {removal.isError && <CautionNote text="Couldn’t remove that place. Try again." />}
       {savedPlaces.length > 0 && (
         <ListCard>
