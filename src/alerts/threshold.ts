@@ -8,7 +8,7 @@ const THRESHOLD_PATTERN = /^(\d+(?:[.,]\d{0,2})?|[.,]\d{1,2})\s*(?:ft\.?|feet|fo
 const DEFAULT_LEVEL_OFFSET_FT = 2;
 const DEFAULT_CHANGE_FT = 1;
 
-export function getThresholdRange(kind: AlertKind) {
+function getThresholdRange(kind: AlertKind) {
   const [schema, stepFt] =
     kind === "change24h" ? [zChangeThresholdFt, 0.1] : [zLevelThresholdFt, 0.5];
   return { minFt: schema.minValue!, maxFt: schema.maxValue!, stepFt };
