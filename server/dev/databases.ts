@@ -27,7 +27,13 @@ export async function ensureDatabase(nameSuffix: string): Promise<DevDatabase> {
     // DROP DATABASE waits for a checkpoint, which can exceed the pool's query timeout.
     const client = new pg.Client(maintenanceUrl);
     await client.connect();
-    await client.query(`DROP DATABASE ${pg.escapeIdentifier(name)} WITH (FORCE)`);
+    // WITH (FORCE) fails for an ordinary role while autovacuum is connected.
+    await client.query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = $1 AND usename = current_user`,
+      [name],
+    );
+    await client.query(`DROP DATABASE ${pg.escapeIdentifier(name)}`);
     await client.end();
   }
 
