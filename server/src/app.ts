@@ -31,7 +31,7 @@ export function createApp(dependencies: AppDependencies): Express {
   // The rest of helmet's headers protect HTML pages, and this server sends only JSON.
   app.use(strictTransportSecurity(), xContentTypeOptions(), ...middleware);
 
-  for (const { router } of resources) app.use(router);
+  for (const { path, handleRequest } of resources) app.get(path, handleRequest);
   app.use(createHealthRouter(pool));
   app.get("/openapi.json", (_request, response) => response.json(openApiDocument));
 

@@ -7,6 +7,7 @@ import { migrateDatabase } from "./database/migrations.ts";
 import { connectDatabase } from "./database/pool.ts";
 import { createHistoryResource } from "./history/routes.ts";
 import { startListening } from "./http/listen.ts";
+import { createMessageClasses } from "./http/messageClasses.ts";
 import { startJobs, type Jobs } from "./jobs/startJobs.ts";
 import { createPlacesResource } from "./places/routes.ts";
 import { seedPlaces } from "./places/seed.ts";
@@ -39,7 +40,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await Promise.all(resources.map((resource) => resource.refresh()));
 
   const app = createApp({ config, pool, logger, resources, middleware });
-  const listener = await startListening(app, config.HOST, config.PORT);
+  const listener = await startListening(app, config.HOST, config.PORT, createMessageClasses(app));
   logger.info({ url: listener.url }, "Listening");
 
   const shutdown = new AbortController();

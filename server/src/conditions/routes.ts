@@ -1,4 +1,3 @@
-import { Router } from "express";
 import type { ZodOpenApiPathsObject } from "zod-openapi";
 import type { Queryable } from "../database/pool.ts";
 import { createCachedResponse, type CachedResource } from "../http/cachedResponse.ts";
@@ -20,13 +19,12 @@ export const conditionsPaths: ZodOpenApiPathsObject = {
 };
 
 export function createConditionsResource(database: Queryable): CachedResource {
-  // Every request revalidates, so that no HTTP cache delays a warning.
-  const cachedResponse = createCachedResponse("public, max-age=0, must-revalidate");
+  const cachedResponse = createCachedResponse();
 
   async function refresh() {
     const nowMs = Date.now();
     await cachedResponse.update(buildConditions(await loadLatestData(database, nowMs), nowMs));
   }
 
-  return { router: Router().get("/conditions", cachedResponse.send), refresh };
+  return { path: "/conditions", handleRequest: cachedResponse.send, refresh };
 }

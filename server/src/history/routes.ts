@@ -1,4 +1,4 @@
-import { Router, type RequestHandler } from "express";
+import type { RequestHandler } from "express";
 import type { ZodOpenApiPathsObject } from "zod-openapi";
 import type { Queryable } from "../database/pool.ts";
 import {
@@ -18,8 +18,6 @@ import {
   type HistoryRange,
 } from "./schemas.ts";
 
-const CACHE_CONTROL = "public, max-age=0, must-revalidate";
-
 export const historyPaths: ZodOpenApiPathsObject = {
   "/history": {
     get: {
@@ -37,7 +35,7 @@ export const historyPaths: ZodOpenApiPathsObject = {
 
 export function createHistoryResource(database: Queryable): CachedResource {
   const cachedResponses = Object.fromEntries(
-    historyRangeSchema.options.map((range) => [range, createCachedResponse(CACHE_CONTROL)]),
+    historyRangeSchema.options.map((range) => [range, createCachedResponse()]),
   ) as Record<HistoryRange, CachedResponse>;
   let loadedCacheKey: string | undefined;
 
@@ -57,5 +55,5 @@ export function createHistoryResource(database: Queryable): CachedResource {
     cachedResponses[range].send(request, response);
   };
 
-  return { router: Router().get("/history", sendHistory), refresh };
+  return { path: "/history", handleRequest: sendHistory, refresh };
 }

@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { createServer, type RequestListener } from "node:http";
+import { createServer, type RequestListener, type ServerOptions } from "node:http";
 import { isIPv6, type AddressInfo } from "node:net";
 
 // Longer than a load balancer's usual 60 s, so that it never reuses a connection as it closes.
@@ -17,8 +17,12 @@ export async function startListening(
   handleRequest: RequestListener,
   host: string,
   port: number,
+  options: ServerOptions = {},
 ): Promise<Listener> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, handleRequest);
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...options },
+    handleRequest,
+  );
   await once(server.listen(port, host), "listening");
   const address = server.address() as AddressInfo;
 

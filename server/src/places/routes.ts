@@ -1,4 +1,3 @@
-import { Router } from "express";
 import type { ZodOpenApiPathsObject } from "zod-openapi";
 import type { Queryable } from "../database/pool.ts";
 import { createCachedResponse, type CachedResource } from "../http/cachedResponse.ts";
@@ -22,10 +21,10 @@ export const placesPaths: ZodOpenApiPathsObject = {
 };
 
 export function createPlacesResource(database: Queryable): CachedResource {
-  // Every request revalidates, so that no HTTP cache delays a closure.
-  const cachedResponse = createCachedResponse("public, max-age=0, must-revalidate");
+  const cachedResponse = createCachedResponse();
   return {
-    router: Router().get("/places", cachedResponse.send),
+    path: "/places",
+    handleRequest: cachedResponse.send,
     refresh: async () => cachedResponse.update(await listPlaces(database)),
   };
 }
