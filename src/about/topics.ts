@@ -1,7 +1,15 @@
+import { DEPTH_SOURCE } from "@/depth/metadata";
 import type { IconTileProps } from "@/ui/IconTile";
 import { SYMBOLS } from "@/ui/symbols";
 
 export type Topic = { title: string; text: string; tile?: IconTileProps };
+
+const DEPTH_EXPLANATIONS = {
+  modeled:
+    "Depth is modeled, not measured. The lakebed is estimated from the shoreline, the surrounding land and the lake’s surveyed volume, with no soundings. Never use it for navigation.",
+  surveyed:
+    "Depth is today’s level less the lakebed’s height in a past survey. The lakebed changes, so never use it for navigation.",
+};
 
 export const ESTIMATE_TOPICS: Topic[] = [
   {
@@ -17,7 +25,7 @@ export const ESTIMATE_TOPICS: Topic[] = [
   {
     tile: { color: "purple", symbol: { ios: "ruler.fill", android: "straighten" } },
     title: "Depth",
-    text: "Depth is modeled, not measured. The lakebed is estimated from the shoreline, the surrounding land and the lake’s surveyed volume, with no soundings. Never use it for navigation.",
+    text: DEPTH_EXPLANATIONS[DEPTH_SOURCE],
   },
 ];
 

@@ -46,7 +46,12 @@ export function TodayLayout({ scene, compactTitle, hero, children }: Props) {
       </ScrollView>
       <View style={[styles.topBar, { paddingTop: insets.top, backgroundColor }]}>
         {isScrolled && (
-          <Text variant="headline" align="center" numberOfLines={1} style={styles.compactTitle}>
+          <Text
+            variant="headline"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.compactTitle}
+          >
             {compactTitle}
           </Text>
         )}

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { CardHeader } from "@/ui/CardHeader";
@@ -12,6 +12,7 @@ import { WidgetPreview } from "@/widgets/components/WidgetPreview";
 import { ANDROID_SETUP_GUIDE, IOS_SETUP_GUIDE } from "@/widgets/setupGuides";
 
 export function WidgetsScreen() {
+  const { fontScale } = useWindowDimensions();
   const guide = Platform.OS === "android" ? ANDROID_SETUP_GUIDE : IOS_SETUP_GUIDE;
   return (
     <Screen hasNavigationBar title="Widgets and voice">
@@ -22,7 +23,7 @@ export function WidgetsScreen() {
         />
         <Row gap="lg" justify="center" wrap style={styles.overview}>
           <WidgetPreview />
-          <View style={styles.description}>
+          <View style={[styles.description, { flexBasis: 130 * fontScale }]}>
             <Text variant="headline">Two sizes</Text>
             <Text color="textSecondary">
               Small has the score and level. Medium adds the wind and the best activity.
@@ -52,6 +53,6 @@ export function WidgetsScreen() {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   overview: { rowGap: SPACING.md, marginBottom: SPACING.xs },
-  description: { flexGrow: 1, flexBasis: 130, gap: SPACING.xs },
+  description: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
   button: { marginTop: SPACING.xs },
 });
