@@ -1,1 +1,10 @@
-export { DamScreen as default } from "@/dam/components/DamScreen";
+import { DamScreen } from "@/dam/components/DamScreen";
+import { LazyTab } from "@/navigation/LazyTab";
+
+export default function DamRoute() {
+  return (
+    <LazyTab>
+      <DamScreen />
+    </LazyTab>
+  );
+}
