@@ -49,6 +49,12 @@ function inferRampStatus(closures: ReportedClosure[], levelFt: number): PlaceSta
     : buildStatus("mayBeClosed", `${evidence}, and it may close sooner.`);
 }
 
+function estimateRampStatus({ estimatedMinLevelFt }: Place, levelFt: number): PlaceStatus | null {
+  if (estimatedMinLevelFt === null || subtractFeet(levelFt, estimatedMinLevelFt) > 0) return null;
+  const evidence = `The lake is at ${formatFeet(levelFt)} ft. This ramp is expected to close at about ${formatFeet(estimatedMinLevelFt)} ft.`;
+  return buildStatus("mayBeClosed", evidence);
+}
+
 /** The operator's status, else what reported closures imply. A level never proves a ramp open. */
 export function getPlaceStatus(place: Place, levelFt: number | null, nowMs: number): PlaceStatus {
   const { type, status, reportedClosures } = place;
@@ -57,6 +63,8 @@ export function getPlaceStatus(place: Place, levelFt: number | null, nowMs: numb
     return buildStatus(status.value, `Reported ${status.value} on ${date}.`);
   }
   const inferredStatus =
-    type === "ramp" && levelFt !== null ? inferRampStatus(reportedClosures, levelFt) : null;
+    type === "ramp" && levelFt !== null
+      ? (inferRampStatus(reportedClosures, levelFt) ?? estimateRampStatus(place, levelFt))
+      : null;
   return inferredStatus ?? buildStatus("unknown", "No recent report. Check before you go.");
 }

@@ -26,6 +26,14 @@ describe("without an operator's status", () => {
     expect(getRampStatus(levelFt).kind).toBe(expectedKind);
   });
 
+  test.each([
+    [578.77, "mayBeClosed"],
+    [578.78, "unknown"],
+  ])("at %f ft, a ramp with only an estimated closing level is %s", (levelFt, expectedKind) => {
+    const ramp = buildPlace("belton-lakeview-park-ramp");
+    expect(getPlaceStatus(ramp, levelFt, NOW_MS).kind).toBe(expectedKind);
+  });
+
   test("a likely closure states its evidence", () => {
     expect(getRampStatus(578.6)).toEqual({
       kind: "likelyClosed",

@@ -4,12 +4,12 @@ import { LAKE } from "../lake.ts";
 /** How far outside the lake's bounding box a place may lie. */
 const BOUNDS_MARGIN_DEG = 0.25;
 
-const reportedClosureSchema = z
-  .object({ levelFt: z.number().min(LAKE.streambedFt).max(LAKE.crestFt), date: z.iso.date() })
-  .meta({
-    id: "ReportedClosure",
-    description: "A level at which a ramp was reported closed. It is a bound, not a threshold.",
-  });
+const levelSchema = z.number().min(LAKE.streambedFt).max(LAKE.crestFt);
+
+const reportedClosureSchema = z.object({ levelFt: levelSchema, date: z.iso.date() }).meta({
+  id: "ReportedClosure",
+  description: "A level at which a ramp was reported closed. It is a bound, not a threshold.",
+});
 
 export const operatorStatusSchema = z
   .object({
@@ -34,6 +34,9 @@ export const placeSchema = z
     isConfirmed: z.boolean().describe("False when the sources leave doubt that it is in service."),
     parkId: z.string().nullable().describe("The id of the park that contains this place."),
     reportedClosures: z.array(reportedClosureSchema),
+    estimatedMinLevelFt: levelSchema
+      .nullable()
+      .describe("The low level at which a ramp is expected to close."),
     status: operatorStatusSchema.nullable(),
   })
   .meta({ id: "Place" });
@@ -81,6 +84,7 @@ export const placeRecordSchema = z.strictObject({
   isConfirmed: z.boolean().default(true),
   parkId: idSchema.nullable().default(null),
   reportedClosures: z.array(reportedClosureSchema.strict()).max(40).default([]),
+  estimatedMinLevelFt: levelSchema.nullable().default(null),
 });
 
 export type Place = z.infer<typeof placeSchema>;
