@@ -22,7 +22,7 @@ test("Feedback: queued, sent and rejected", async ({
   setOffline,
   captureState,
 }) => {
-  await startServer();
+  const backend = await startServer();
   await page.goto("/more/feedback");
   await setOffline(true);
   await submitMessage(page, "Could you add the water temperature? It decides where the bass are.");
@@ -35,7 +35,11 @@ test("Feedback: queued, sent and rejected", async ({
 
   await page.getByRole("button", { name: "Write another" }).click();
   await page.getByRole("radio", { name: "Bug" }).click();
-  await submitMessage(page, "The Westcliff ramp pin is in the wrong cove.\u0000");
+  // The form accepts only what the server does, so the request is altered in transit.
+  await page.route(`${backend.url}/feedback`, (route) =>
+    route.continue({ postData: { ...route.request().postDataJSON(), message: "The" } }),
+  );
+  await submitMessage(page, "The Westcliff ramp pin is in the wrong cove.");
   await expect(page.getByText("Not sent")).toBeVisible();
   await captureState("feedback-rejected");
 });

@@ -17,9 +17,14 @@ export const EMPTY_DRAFT: FeedbackDraft = { type: "suggestion", message: "", con
 
 export const draftStore = createPersistedStore("feedback-draft", draftSchema, EMPTY_DRAFT);
 
+/** Pasted text can hold a NUL, which the server refuses and the user cannot see. */
+export function normalizeText(text: string): string {
+  return text.replaceAll("\0", "").trim();
+}
+
 /** The length in Unicode code points after trimming, which is how the server counts. */
 export function countCharacters(text: string): number {
-  return [...text.trim()].length;
+  return [...normalizeText(text)].length;
 }
 
 function validateLength(text: string, minLength: number, maxLength: number): string | undefined {

@@ -4,7 +4,7 @@ import { getProblem, isNoContentStatus } from "@/api/errors";
 import { sendFeedback, type NewFeedback } from "@/api/generated";
 import { zNewFeedback } from "@/api/generated/zod.gen";
 import { APP_VERSION } from "@/device/appVersion";
-import type { FeedbackDraft } from "@/feedback/draft";
+import { normalizeText, type FeedbackDraft } from "@/feedback/draft";
 import { createPersistedStore } from "@/storage/persistedStore";
 
 const MAX_SENT_ITEM_COUNT = 20;
@@ -33,8 +33,8 @@ export async function enqueueFeedback({ type, message, contact }: FeedbackDraft)
   const feedback = {
     id: randomUUID(),
     type,
-    message: message.trim(),
-    contact: contact.trim() || null,
+    message: normalizeText(message),
+    contact: normalizeText(contact) || null,
     appVersion: APP_VERSION,
     sentAt: new Date().toISOString(),
   };

@@ -36,6 +36,13 @@ test("confirms feedback that was sent", async () => {
   expect(await screen.findByText("Your feedback was sent.")).toBeOnTheScreen();
 });
 
+test("removes a NUL character from pasted text", async () => {
+  await submitMessage("Great\0 app!");
+  await screen.findByText("Sent");
+
+  expect(api.getRequests("POST /feedback")[0].body.message).toBe("Great app!");
+});
+
 test("sends the trimmed fields without the anonymous ID", async () => {
   await fireEvent.press(screen.getByRole("radio", { name: "Bug" }));
   await fireEvent.changeText(screen.getByLabelText("Contact (optional)"), " pat@example.com ");
