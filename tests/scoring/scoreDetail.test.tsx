@@ -27,6 +27,16 @@ test("an activity card opens that activity's factors", async () => {
   expect(screen.getByText("−40")).toBeOnTheScreen();
 });
 
+test.each(["Lake level", "Wind", "Waves", "Weather"])(
+  "the %s card opens the overall score",
+  async (title) => {
+    await openApp();
+    await fireEvent.press(await screen.findByText(title));
+
+    expect(await screen.findByRole("radio", { name: "Overall" })).toBeChecked();
+  },
+);
+
 test("lists the six factors", async () => {
   await openApp({ url: "/score" });
 

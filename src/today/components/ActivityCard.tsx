@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { MISSING_VALUE } from "@/format";
 import { SUBJECT_LABELS, SUBJECT_SYMBOLS, type Activity } from "@/scoring/activities";
 import type { Assessment } from "@/scoring/assessment";
 import { listCautions } from "@/scoring/cautions";
 import { getRating } from "@/scoring/rating";
+import { getScoreLinkProps } from "@/today/scoreLink";
 import { Card } from "@/ui/Card";
 import { CautionNote } from "@/ui/CautionNote";
 import { Icon } from "@/ui/Icon";
@@ -29,8 +29,7 @@ export function ActivityCard({
   return (
     <Card
       aria-label={[summary, ...cautionTitles].join(". ")}
-      accessibilityHint="Shows what makes up the score"
-      onPress={() => router.navigate({ pathname: "/score", params: { subject: activity } })}
+      {...getScoreLinkProps(activity)}
       style={styles.card}
     >
       <Row style={styles.header}>

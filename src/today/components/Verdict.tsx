@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import type { Assessment } from "@/scoring/assessment";
 import { getRating } from "@/scoring/rating";
 import type { Recommendation } from "@/scoring/recommendation";
 import { ScoreDial } from "@/today/components/ScoreDial";
+import { getScoreLinkProps } from "@/today/scoreLink";
 import { Text } from "@/ui/Text";
 import { SPACING } from "@/ui/theme";
 import { Touchable } from "@/ui/Touchable";
@@ -21,8 +21,7 @@ export function Verdict({ assessment, recommendation }: Props) {
         aria-label={
           result ? `Lake day score ${score}, ${result.rating.label}` : "No lake day score"
         }
-        accessibilityHint="Shows what makes up the score"
-        onPress={() => router.navigate("/score")}
+        {...getScoreLinkProps()}
         style={styles.dial}
       >
         <ScoreDial result={result} isDimmed={assessment.staleReadingTimeMs !== null} />

@@ -5,6 +5,7 @@ import type { Conditions } from "@/api/generated";
 import { formatObservedAt } from "@/conditions/freshness";
 import { getWaveLabel } from "@/conditions/waves";
 import { formatFeet, NOT_REPORTED } from "@/format";
+import { getScoreLinkProps } from "@/today/scoreLink";
 import { Card } from "@/ui/Card";
 import { CardHeader } from "@/ui/CardHeader";
 import { Measurement } from "@/ui/Measurement";
@@ -26,7 +27,7 @@ const WAVE_LAYERS = [
 export function WavesCard({ conditions, nowMs }: { conditions: Conditions; nowMs: number }) {
   const { waveFt, isWaveEstimated, observedAt } = conditions;
   return (
-    <Card style={styles.card}>
+    <Card {...getScoreLinkProps()} style={styles.card}>
       <CardHeader
         symbol={SYMBOLS.waves}
         title="Waves"

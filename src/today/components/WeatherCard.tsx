@@ -7,6 +7,7 @@ import { formatSentenceCase, formatTemperature, NOT_REPORTED } from "@/format";
 import type { Assessment } from "@/scoring/assessment";
 import { getNextSunEvent } from "@/time/daylight";
 import { formatClockTime } from "@/time/format";
+import { getScoreLinkProps } from "@/today/scoreLink";
 import { Card } from "@/ui/Card";
 import { CardHeader } from "@/ui/CardHeader";
 import { Divider } from "@/ui/Divider";
@@ -37,7 +38,7 @@ export function WeatherCard({ conditions, assessment }: Props) {
   const sunEvent = getNextSunEvent(timeMs);
   const observedTitle = isStale(observedAt.tempF, timeMs) ? "Last reported" : "Now";
   return (
-    <Card style={styles.card}>
+    <Card {...getScoreLinkProps()} style={styles.card}>
       <CardHeader
         symbol={SYMBOLS.temperature}
         title="Weather"

@@ -2,6 +2,7 @@ import type { Conditions } from "@/api/generated";
 import { formatObservedAt } from "@/conditions/freshness";
 import { formatCompassPoint, NOT_REPORTED } from "@/format";
 import { WindCompass } from "@/today/components/WindCompass";
+import { getScoreLinkProps } from "@/today/scoreLink";
 import { Card } from "@/ui/Card";
 import { CardHeader } from "@/ui/CardHeader";
 import { SYMBOLS } from "@/ui/symbols";
@@ -16,7 +17,7 @@ function describeDirection({ windMph, windDirDeg }: Conditions): string {
 export function WindCard({ conditions, nowMs }: { conditions: Conditions; nowMs: number }) {
   const { windMph, gustMph, windDirDeg, isWindForecast, observedAt } = conditions;
   return (
-    <Card style={{ flexGrow: 1 }}>
+    <Card {...getScoreLinkProps()} style={{ flexGrow: 1 }}>
       <CardHeader
         symbol={SYMBOLS.wind}
         title="Wind"
