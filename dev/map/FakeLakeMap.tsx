@@ -10,7 +10,7 @@ import { useFakeCamera } from "./useFakeCamera";
 
 /** Flat colors replace Google's tiles. */
 const TILE_COLORS = {
-  standard: { light: "#EEF0E6", dark: "#1B2429" },
+  standard: { light: "#EEF0E6", dark: "#0A1116" },
   satellite: { light: "#414D33", dark: "#414D33" },
 };
 const ANCHOR_SIZE = 120;

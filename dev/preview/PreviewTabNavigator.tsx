@@ -15,7 +15,12 @@ export function PreviewTabNavigator({ tabs }: { tabs: Tab[] }) {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabBarInset>{children}</TabBarInset>}
+      screenLayout={({ route, children }) => (
+        <TabBarInset>
+          {children}
+          {route.name !== "map" && <ScrollEdgeFade />}
+        </TabBarInset>
+      )}
       tabBar={(props) => <TabBar tabs={tabs} {...props} />}
     >
       {tabs.map(({ routeName, title }) => (
@@ -33,6 +38,14 @@ function TabBarInset({ children }: PropsWithChildren) {
       {children}
     </SafeAreaInsetsContext>
   );
+}
+
+/** As on iOS, scrolling content fades out behind the tab bar. */
+function ScrollEdgeFade() {
+  const { screenBackground } = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const backgroundImage = `linear-gradient(transparent, ${screenBackground} 65%)`;
+  return <View style={[styles.fade, { height: bottom + SPACING.sm, backgroundImage }]} />;
 }
 
 function TabBar({ tabs, state, navigateToTab, insets }: BottomTabBarProps & { tabs: Tab[] }) {
@@ -75,6 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     boxShadow: SHADOWS.floating,
   },
+  fade: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "none" },
   tab: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill },
   title: { fontSize: 11, lineHeight: 15 },
 });

@@ -105,7 +105,7 @@ test("uses dark tiles in dark mode", async () => {
     </DarkModeContext>,
   );
   expect(JSON.parse(getMap().props.customMapStyleString)[0].stylers).toEqual([
-    { color: "#1B2429" },
+    { color: "#0A1116" },
   ]);
 });
 

@@ -25,9 +25,9 @@ export const LIGHT_MAP_STYLE = createMapStyle({
 });
 
 export const DARK_MAP_STYLE = createMapStyle({
-  land: "#1B2429",
-  park: "#1C2D29",
+  land: "#0A1116",
+  park: "#0D1C19",
   water: "#12344D",
-  road: "#34424A",
+  road: "#26333B",
   label: "#9DB2C0",
 });
