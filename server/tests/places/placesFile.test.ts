@@ -74,5 +74,6 @@ test("fills in the optional fields", async () => {
     isConfirmed: true,
     parkId: null,
     reportedClosures: [],
+    estimatedMinLevelFt: null,
   });
 });
