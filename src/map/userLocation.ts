@@ -4,6 +4,7 @@ import type { Coordinate } from "@/depth/grid";
 import { LAKE_BOUNDS } from "@/depth/metadata";
 import { formatInteger } from "@/format";
 import { LAKE } from "@/lake";
+import { waitWithTimeout } from "@/time/waitWithTimeout";
 
 const POSITION_TIMEOUT_MS = 15_000;
 const MAX_NEARBY_DISTANCE_MI = 5;
@@ -18,15 +19,11 @@ export async function isLocationDenied(): Promise<boolean> {
 
 /** expo-location has no timeout of its own. */
 function getPosition(): Promise<Location.LocationObject> {
-  return new Promise((resolve, reject) => {
-    const timeout = setTimeout(
-      () => reject(new Error(`No position fix within ${POSITION_TIMEOUT_MS} ms`)),
-      POSITION_TIMEOUT_MS,
-    );
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
-      .finally(() => clearTimeout(timeout))
-      .then(resolve, reject);
-  });
+  return waitWithTimeout(
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+    POSITION_TIMEOUT_MS,
+    "position fix",
+  );
 }
 
 /** Asks for permission if necessary. Rejects when the phone gets no position fix. */

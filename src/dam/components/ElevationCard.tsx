@@ -1,5 +1,5 @@
 import type { Conditions } from "@/api/generated";
-import { LevelReadout } from "@/conditions/components/LevelReadout";
+import { CurrentLevel } from "@/conditions/components/CurrentLevel";
 import { describePoolDifference } from "@/conditions/level";
 import { describeSpillwayDistance } from "@/dam/damText";
 import { NOT_REPORTED } from "@/format";
@@ -17,7 +17,7 @@ function describeElevation({ levelFt, poolFt }: Conditions): string {
 export function ElevationCard({ conditions, nowMs }: { conditions: Conditions; nowMs: number }) {
   return (
     <Card>
-      <LevelReadout title="Lake elevation" conditions={conditions} nowMs={nowMs} />
+      <CurrentLevel title="Lake elevation" conditions={conditions} nowMs={nowMs} />
       <Text color="textSecondary">{describeElevation(conditions)}</Text>
     </Card>
   );

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { z } from "zod";
 import type { NotificationPermission, PushGateway } from "@/services/push/types";
 import { createPersistedStore } from "@/storage/persistedStore";
+import { waitWithTimeout } from "@/time/waitWithTimeout";
 
 /** Must equal `defaultChannel` of the expo-notifications plugin in app.config.ts. */
 const ANDROID_CHANNEL_ID = "level-alerts";
@@ -43,15 +44,11 @@ async function createAndroidChannel(): Promise<void> {
 
 /** Without a connection to APNs, iOS neither resolves nor rejects the token request. */
 function fetchDeviceToken(): Promise<Notifications.DevicePushToken> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`No device push token within ${TOKEN_TIMEOUT_MS} ms`)),
-      TOKEN_TIMEOUT_MS,
-    );
-    void Notifications.getDevicePushTokenAsync()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  return waitWithTimeout(
+    Notifications.getDevicePushTokenAsync(),
+    TOKEN_TIMEOUT_MS,
+    "device push token",
+  );
 }
 
 export const nativePushGateway: PushGateway = {

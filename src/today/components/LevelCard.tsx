@@ -1,5 +1,5 @@
 import type { Conditions } from "@/api/generated";
-import { LevelReadout } from "@/conditions/components/LevelReadout";
+import { CurrentLevel } from "@/conditions/components/CurrentLevel";
 import { describeLevelChange, getLevelCaution } from "@/conditions/level";
 import { formatSignedFeet, NOT_REPORTED } from "@/format";
 import { LevelSparkline } from "@/history/components/LevelSparkline";
@@ -18,7 +18,7 @@ export function LevelCard({ conditions, nowMs }: { conditions: Conditions; nowMs
   return (
     <Card>
       <Touchable {...getScoreLinkProps()} style={{ gap: SPACING.sm }}>
-        <LevelReadout title="Lake level" conditions={conditions} nowMs={nowMs} />
+        <CurrentLevel title="Lake level" conditions={conditions} nowMs={nowMs} />
         {differenceFt === null ? (
           <Text color="textSecondary">{NOT_REPORTED}</Text>
         ) : (

@@ -11,7 +11,7 @@ import { SYMBOLS } from "@/ui/symbols";
 type Props = { title: string; conditions: Conditions; nowMs: number };
 
 /** The top of a card: the level with its time and its status. */
-export function LevelReadout({ title, conditions, nowMs }: Props) {
+export function CurrentLevel({ title, conditions, nowMs }: Props) {
   const { levelFt, levelStatus, observedAt } = conditions;
   return (
     <>
