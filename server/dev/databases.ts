@@ -23,7 +23,7 @@ export async function ensureDatabase(nameSuffix: string): Promise<DevDatabase> {
     if (rowCount === 0) await pool.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
   });
 
-  async function drop() {
+  async function dropDatabase() {
     // DROP DATABASE waits for a checkpoint, which can exceed the pool's query timeout.
     const client = new pg.Client(maintenanceUrl);
     await client.connect();
@@ -37,7 +37,7 @@ export async function ensureDatabase(nameSuffix: string): Promise<DevDatabase> {
     await client.end();
   }
 
-  return { url: replaceDatabaseName(DATABASE_URL, name), drop };
+  return { url: replaceDatabaseName(DATABASE_URL, name), drop: dropDatabase };
 }
 
 export function createTemporaryDatabase(): Promise<DevDatabase> {

@@ -48,11 +48,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const agencies = createAgencyClients(config, signal);
   const jobs = startJobs({ pool, logger, agencies, pushGateway, signal }, resources);
 
-  async function stop() {
+  async function stopServer() {
     shutdown.abort();
     await Promise.all([listener.close(DRAIN_TIMEOUT_MS), jobs.stop()]);
     await pool.end();
   }
 
-  return { ...jobs, url: listener.url, stop };
+  return { ...jobs, url: listener.url, stop: stopServer };
 }

@@ -21,10 +21,10 @@ export const conditionsPaths: ZodOpenApiPathsObject = {
 export function createConditionsResource(database: Queryable): CachedResource {
   const cachedResponse = createCachedResponse();
 
-  async function refresh() {
+  async function refreshConditions() {
     const nowMs = Date.now();
     await cachedResponse.update(buildConditions(await loadLatestData(database, nowMs), nowMs));
   }
 
-  return { path: "/conditions", handleRequest: cachedResponse.send, refresh };
+  return { path: "/conditions", handleRequest: cachedResponse.send, refresh: refreshConditions };
 }

@@ -39,7 +39,7 @@ export function createHistoryResource(database: Queryable): CachedResource {
   ) as Record<HistoryRange, CachedResponse>;
   let loadedCacheKey: string | undefined;
 
-  async function refresh() {
+  async function refreshHistory() {
     const nowMs = Date.now();
     // A response changes only with the readings, or when its range moves on by an hour.
     const cacheKey = `${await loadReadingsRevision(database)}:${floorTime(nowMs, HOUR_MS)}`;
@@ -55,5 +55,5 @@ export function createHistoryResource(database: Queryable): CachedResource {
     cachedResponses[range].send(request, response);
   };
 
-  return { path: "/history", handleRequest: sendHistory, refresh };
+  return { path: "/history", handleRequest: sendHistory, refresh: refreshHistory };
 }

@@ -52,13 +52,13 @@ async function buildVariants(json: Buffer, etag: string) {
 export function createCachedResponse(): CachedResponse {
   let variants: Awaited<ReturnType<typeof buildVariants>> | undefined;
 
-  async function update(body: unknown) {
+  async function updateBody(body: unknown) {
     const json = Buffer.from(JSON.stringify(body));
     const etag = `W/"${hash("sha1", json, "base64url")}"`;
     if (etag !== variants?.cacheHeaders.etag) variants = await buildVariants(json, etag);
   }
 
-  function send(request: Request, response: Response) {
+  function sendResponse(request: Request, response: Response) {
     if (!variants) throw new ProblemError(503, "The response has not been loaded yet");
     // `request.fresh` ignores If-None-Match beside "Cache-Control: no-cache", which fetch() adds.
     if (request.headers["if-none-match"]?.includes(variants.cacheHeaders.etag)) {
@@ -69,5 +69,5 @@ export function createCachedResponse(): CachedResponse {
     response.writeHead(200, headers).end(body);
   }
 
-  return { update, send };
+  return { update: updateBody, send: sendResponse };
 }

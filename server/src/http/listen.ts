@@ -26,7 +26,7 @@ export async function startListening(
   await once(server.listen(port, host), "listening");
   const address = server.address() as AddressInfo;
 
-  async function close(drainTimeoutMs: number) {
+  async function closeListener(drainTimeoutMs: number) {
     const drainTimer = setTimeout(() => server.closeAllConnections(), drainTimeoutMs);
     // server.close() leaves a keep-alive connection open if it has a request in flight.
     const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
@@ -35,5 +35,8 @@ export async function startListening(
     clearTimeout(drainTimer);
   }
 
-  return { url: `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`, close };
+  return {
+    url: `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`,
+    close: closeListener,
+  };
 }

@@ -34,10 +34,10 @@ export function createScheduler(logger: Logger, signal: AbortSignal): Scheduler 
     schedules.push(new Cron(pattern, { protect: true, utcOffset: 0 }, () => runJob(name, job)));
   }
 
-  async function stop() {
+  async function stopJobs() {
     for (const schedule of schedules) schedule.stop();
     await Promise.allSettled(runningJobs);
   }
 
-  return { runJob, scheduleJob, stop };
+  return { runJob, scheduleJob, stop: stopJobs };
 }

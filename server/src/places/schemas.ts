@@ -41,7 +41,7 @@ export const placeSchema = z
   })
   .meta({ id: "Place" });
 
-function createTextSchema(maxLength: number) {
+function createSingleLineSchema(maxLength: number) {
   return z
     .string()
     .overwrite((text) => text.replace(/\s+/g, " ").trim().normalize())
@@ -55,12 +55,12 @@ function createCoordinateSchema(lakeMinDeg: number, lakeMaxDeg: number) {
   return z.number().min(minDeg, message).max(maxDeg, message);
 }
 
-const idSchema = createTextSchema(80).regex(
+const idSchema = createSingleLineSchema(80).regex(
   /^[a-z\d]+(-[a-z\d]+)*$/,
   "Invalid id: expected lowercase words joined by hyphens",
 );
 
-const amenitySchema = createTextSchema(40).regex(
+const amenitySchema = createSingleLineSchema(40).regex(
   /^[a-z\d]+(_[a-z\d]+)*$/,
   "Invalid amenity: expected lowercase words joined by underscores",
 );
@@ -68,7 +68,7 @@ const amenitySchema = createTextSchema(40).regex(
 /** One record of a places file. Unknown keys are rejected, so that a misspelled one is not lost. */
 export const placeRecordSchema = z.strictObject({
   id: idSchema,
-  name: createTextSchema(100).min(1),
+  name: createSingleLineSchema(100).min(1),
   type: placeSchema.shape.type,
   lat: createCoordinateSchema(LAKE.bounds.south, LAKE.bounds.north),
   lon: createCoordinateSchema(LAKE.bounds.west, LAKE.bounds.east),
@@ -77,9 +77,9 @@ export const placeRecordSchema = z.strictObject({
     .max(40)
     .overwrite((amenities) => [...new Set(amenities)])
     .default([]),
-  notes: createTextSchema(500).default(""),
-  address: createTextSchema(200).min(1).nullable().default(null),
-  phone: createTextSchema(30).min(1).nullable().default(null),
+  notes: createSingleLineSchema(500).default(""),
+  address: createSingleLineSchema(200).min(1).nullable().default(null),
+  phone: createSingleLineSchema(30).min(1).nullable().default(null),
   access: placeSchema.shape.access.default(null),
   isConfirmed: z.boolean().default(true),
   parkId: idSchema.nullable().default(null),

@@ -32,20 +32,20 @@ export async function startServerProcess(
 
   const readLog = () => readFile(logPath, "utf8");
 
-  async function kill(signal: NodeJS.Signals) {
+  async function killProcess(signal: NodeJS.Signals) {
     child.kill(signal);
     await exited;
     return child.exitCode;
   }
 
-  async function dispose() {
-    await kill("SIGKILL");
+  async function disposeProcess() {
+    await killProcess("SIGKILL");
     await rm(logDirectory, { recursive: true });
   }
 
   while (child.exitCode === null && child.signalCode === null) {
     const url = /"url":"([^"]+)"/.exec(await readLog())?.[1];
-    if (url) return { url, pid: child.pid, readLog, kill, dispose };
+    if (url) return { url, pid: child.pid, readLog, kill: killProcess, dispose: disposeProcess };
     await sleep(100);
   }
   throw new Error(`${entryPath} exited before listening: ${await readLog()}`);
