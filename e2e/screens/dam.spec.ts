@@ -1,4 +1,5 @@
 import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
+import { suspendRequests } from "../support/page";
 
 const STATES = [
   { name: "gates-closed", scenario: "calm", text: "Gates closed · 9:00 AM" },
@@ -40,7 +41,7 @@ test("Dam: unavailable with last values", async ({ page, startServer, captureSta
 
 test("Dam: skeleton", async ({ page, startServer, captureState }) => {
   await startServer();
-  await page.addInitScript(() => (XMLHttpRequest.prototype.send = () => undefined));
+  await suspendRequests(page);
   await page.goto("/dam");
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureState("dam-skeleton");

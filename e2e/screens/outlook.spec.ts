@@ -1,4 +1,5 @@
 import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
+import { scrollToCard } from "../support/page";
 
 const scrollToCenter = (locator) =>
   locator.evaluate((element) => element.scrollIntoView({ block: "center" }));
@@ -9,10 +10,7 @@ const selectOption = (page, name) => page.getByRole("radio", { name }).click();
 test("Outlook: the cards and a forecast hour", async ({ page, startServer, captureState }) => {
   await startServer();
   await page.goto("/");
-  await page.getByText("Next 24 hours").evaluate((heading) => {
-    heading.style.scrollMarginTop = "116px";
-    heading.scrollIntoView();
-  });
+  await scrollToCard(page, "Next 24 hours");
   await captureState("outlook-cards");
   await page.getByRole("button", { name: /^10 PM forecast/ }).scrollIntoViewIfNeeded();
   await captureState("outlook-sunset");

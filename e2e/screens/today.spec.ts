@@ -1,4 +1,5 @@
 import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
+import { scrollToCard, suspendRequests } from "../support/page";
 
 const NIGHT = "2027-05-15T23:10:00-05:00";
 
@@ -29,12 +30,6 @@ const STATES = [
   { name: "values-missing", scenario: "empty", text: "No score right now" },
 ];
 
-const scrollToText = (page, text) =>
-  page.getByText(text, { exact: true }).evaluate((element) => {
-    element.style.scrollMarginTop = "116px";
-    element.scrollIntoView();
-  });
-
 for (const { name, text, ...server } of STATES) {
   test(`Today: ${name}`, async ({ page, startServer, captureState }) => {
     await startServer(server);
@@ -48,7 +43,7 @@ for (const scenario of ["normal", "drought", "empty"]) {
   test(`Today: cards in the ${scenario} scenario`, async ({ page, startServer, captureState }) => {
     await startServer({ scenario });
     await page.goto("/");
-    await scrollToText(page, "Lake level");
+    await scrollToCard(page, "Lake level");
     await captureState(`today-cards-${scenario}`);
   });
 }
@@ -58,7 +53,7 @@ test("Today: stale", async ({ page, startServer, captureState }) => {
   await page.goto("/");
   await expect(page.getByText("Last known conditions")).toBeVisible();
   await captureState("today-stale");
-  await scrollToText(page, "Lake level");
+  await scrollToCard(page, "Lake level");
   await captureState("today-cards-stale");
 });
 
@@ -75,8 +70,7 @@ test("Today: an advisory and its sheet", async ({ page, startServer, captureStat
 
 test("Today: skeleton", async ({ page, startServer, captureState }) => {
   await startServer();
-  // XMLHttpRequest times out on the real clock, which a slow capture could outlast.
-  await page.addInitScript(() => (XMLHttpRequest.prototype.send = () => undefined));
+  await suspendRequests(page);
   await page.goto("/");
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
   await captureState("today-skeleton");
@@ -113,6 +107,6 @@ test("Today: small phone", async ({ page, startServer, captureState }) => {
   await page.goto("/");
   await expect(page.getByText("A good lake day")).toBeVisible();
   await captureState("small-today");
-  await scrollToText(page, "Lake level");
+  await scrollToCard(page, "Lake level");
   await captureState("small-today-cards");
 });
