@@ -1,5 +1,6 @@
-import { addRule, getButton, swipeRule } from "../support/alerts";
+import { addRule, swipeRule } from "../support/alerts";
 import { expect, test } from "../support/fixtures";
+import { getButton } from "../support/page";
 
 function waitForTokenRegistration(page) {
   return page.waitForResponse(

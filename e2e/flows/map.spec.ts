@@ -1,5 +1,6 @@
 import { expect, test } from "../support/fixtures";
-import { getButton, OPEN_WATER, openMap } from "../support/map";
+import { OPEN_WATER, openMap } from "../support/map";
+import { getButton } from "../support/page";
 
 const getTop = async (locator) => (await locator.boundingBox()).y;
 

@@ -1,5 +1,6 @@
-import { addRule, getButton, swipeRule } from "../support/alerts";
+import { addRule, swipeRule } from "../support/alerts";
 import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
+import { getButton } from "../support/page";
 
 test("Alerts: empty, list and swiped", async ({ page, startServer, captureState }) => {
   const backend = await startServer();

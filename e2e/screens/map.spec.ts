@@ -1,5 +1,6 @@
 import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
-import { getButton, OPEN_WATER, openMap } from "../support/map";
+import { OPEN_WATER, openMap } from "../support/map";
+import { getButton } from "../support/page";
 
 /** A screen position southwest of the main basin. */
 const LAND = [40, 390];

@@ -1,6 +1,5 @@
 import { expect } from "./fixtures";
-
-export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+import { getButton } from "./page";
 
 /** Saves a rule through Alert Edit, starting on Alerts. */
 export async function addRule(page, kind, threshold) {

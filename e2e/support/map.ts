@@ -1,9 +1,8 @@
 import { expect } from "./fixtures";
+import { getButton } from "./page";
 
 /** A screen position while the whole lake is in view. */
 export const OPEN_WATER = [242, 618];
-
-export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 export async function openMap(page, legendTitle = "Estimated depth, ft") {
   await page.goto("/map");

@@ -1,3 +1,5 @@
+export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+
 /** Leaves every request unsent. A request that hung would time out during a slow capture. */
 export async function suspendRequests(page) {
   await page.addInitScript(() => (XMLHttpRequest.prototype.send = () => undefined));

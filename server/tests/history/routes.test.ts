@@ -79,7 +79,9 @@ test("runs one backfill for two replicas, which then serve the same history", as
   expect(rows).toEqual([{ count: 1 }]);
   await vi.waitFor(
     async () => {
-      const [first, second] = await Promise.all(replicas.map((r) => fetchHistory(r, "30d")));
+      const [first, second] = await Promise.all(
+        replicas.map((replica) => fetchHistory(replica, "30d")),
+      );
       expect(first.levels).toHaveLength(721);
       expect(second).toEqual(first);
     },
